@@ -1,0 +1,25 @@
+import * as z from 'zod';
+import { containsCardNumber } from '../input/containsCardNumber';
+import { LANGUAGES } from './languages';
+
+/** ₦10 billion: above every limit, and small enough that sums of amounts stay safe integers. */
+const MAX_AMOUNT_KOBO = 1_000_000_000_000;
+
+/** A Firestore document id. It excludes "/" and the reserved form `__name__`. */
+export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/);
+export const koboSchema = z.int().min(0).max(MAX_AMOUNT_KOBO);
+/** Epoch milliseconds, up to the year 2286. */
+export const timestampSchema = z.int().min(0).max(9_999_999_999_999);
+export const phoneNumberSchema = z.string().regex(/^\+234[789][01]\d{8}$/);
+export const accountNumberSchema = z.string().regex(/^\d{10}$/);
+export const languageSchema = z.enum(LANGUAGES);
+export const emptySchema = z.object({});
+
+/** Text that a person typed: trimmed, at most maxLength characters, and with no card number. */
+export function createFreeTextSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .max(maxLength, { abort: true })
+    .refine((text) => !containsCardNumber(text), 'must not contain a card number');
+}

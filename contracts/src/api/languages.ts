@@ -1,0 +1,3 @@
+export const LANGUAGES = ['en', 'ha', 'ig', 'yo'] as const;
+
+export type Language = (typeof LANGUAGES)[number];

@@ -1,0 +1,2 @@
+export type { OperationDefinition } from './api/defineOperation';
+export { authOperations, supportOperations, walletOperations } from './api/operations';

@@ -1,0 +1,2 @@
+export const disputeOperations = {};
+export const supportOperations = {};
