@@ -1,0 +1,3 @@
+export const authHandlers = {};
+
+export const accessHandlers = {};

@@ -1,0 +1,3 @@
+export const disputeHandlers = {};
+
+export const supportHandlers = {};

@@ -1,0 +1,27 @@
+import type { Firestore } from 'firebase-admin/firestore';
+import type { Settings } from '../settings/defaultSettings';
+import { getCollection, type Collection } from './getCollection';
+
+interface RateLimitDocument {
+  requestCount: number;
+  deleteAt: Date;
+}
+
+/** It has no TTL: a signature carries no timestamp, so a deleted record would permit a replay. */
+interface UsedRequestIdDocument {
+  usedAt: number;
+}
+
+export interface CoreCollections {
+  settings: Collection<Partial<Settings>>;
+  rateLimits: Collection<RateLimitDocument>;
+  usedRequestIds: Collection<UsedRequestIdDocument>;
+}
+
+export function createCoreCollections(firestore: Firestore): CoreCollections {
+  return {
+    settings: getCollection(firestore, 'settings'),
+    rateLimits: getCollection(firestore, 'rateLimits'),
+    usedRequestIds: getCollection(firestore, 'usedRequestIds'),
+  };
+}

@@ -1,0 +1,6 @@
+import access from './access.json' with { type: 'json' };
+import cards from './cards.json' with { type: 'json' };
+import payments from './payments.json' with { type: 'json' };
+import support from './support.json' with { type: 'json' };
+
+export const ha = { access, cards, payments, support };
