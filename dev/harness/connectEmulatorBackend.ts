@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+import { extractApiError, FUNCTIONS_REGION } from '@aljihu/contracts';
+import { initializeApp } from 'firebase/app';
+import {
+  connectAuthEmulator,
+  initializeAuth,
+  inMemoryPersistence,
+  signInWithCustomToken,
+  signInWithEmailAndPassword,
+} from 'firebase/auth';
+import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
+import { DEV_PORTS, DEV_PROJECT_ID, LOOPBACK_HOST, SANDBOX_URL } from '../environment/addresses';
+import { createSandboxClient } from '../sandbox/sandboxClient';
+import type { Backend, Connection } from './Backend';
+
+function createEmulatorConnection(): Connection {
+  const app = initializeApp({ projectId: DEV_PROJECT_ID, apiKey: 'emulator' }, randomUUID());
+  const auth = initializeAuth(app, { persistence: inMemoryPersistence });
+  connectAuthEmulator(auth, `http://${LOOPBACK_HOST}:${DEV_PORTS.auth}`, { disableWarnings: true });
+  const functions = getFunctions(app, FUNCTIONS_REGION);
+  connectFunctionsEmulator(functions, LOOPBACK_HOST, DEV_PORTS.functions);
+
+  return {
+    async callFunction(name, request) {
+      try {
+        return (await httpsCallable(functions, name)(request)).data;
+      } catch (error) {
+        throw extractApiError(error) ?? error;
+      }
+    },
+    async signInWithCustomToken(customToken) {
+      await signInWithCustomToken(auth, customToken);
+    },
+    async signInWithPassword(email, password) {
+      await signInWithEmailAndPassword(auth, email, password);
+    },
+  };
+}
+
+/** Reaches the running Functions emulator through the real `firebase` client, on the system clock. */
+export function connectEmulatorBackend(): Backend {
+  return { createConnection: createEmulatorConnection, sandbox: createSandboxClient(SANDBOX_URL) };
+}
