@@ -29,8 +29,8 @@ export default {
     forbidImports('platform-imports-no-services', '^mobile/src/platform/', {
       path: '^mobile/src/(screens|components|queries|services)/',
     }),
-    forbidImports('only-entry-points-import-adapters', '^mobile/src/(?!platform/expo/)', {
-      path: '^mobile/src/platform/expo/',
+    forbidImports('only-entry-points-import-adapters', '^mobile/src/(?!platform/adapters/)', {
+      path: '^mobile/src/platform/adapters/',
     }),
   ],
   options: {

@@ -1,10 +1,9 @@
 import { defineConfig } from 'vitest/config';
-import { LOOPBACK_ENVIRONMENT } from './dev/environment/loopbackEnvironment';
 
 export default defineConfig({
   test: {
     include: ['{contracts,functions,console,dev}/**/*.test.ts'],
-    env: LOOPBACK_ENVIRONMENT,
+    setupFiles: ['dev/environment/applyLoopbackEnvironment.ts'],
     // Each test has its own project and sandbox, so files can share loaded modules.
     isolate: false,
     maxWorkers: 2,
