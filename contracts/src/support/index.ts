@@ -1,1 +1,3 @@
-export {};
+export * from './constants';
+export type * from './dispute';
+export type * from './supportCase';
