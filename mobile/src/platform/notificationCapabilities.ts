@@ -1,10 +1,5 @@
+import type { PushToken } from '@aljihu/contracts';
 import type { PermissionStatus, Unsubscribe } from './deviceCapabilities';
-
-export interface PushToken {
-  /** `android` tokens are for FCM, and `ios` tokens are for APNs. */
-  platform: 'android' | 'ios';
-  token: string;
-}
 
 export interface AppNotification {
   title: string;

@@ -18,15 +18,12 @@ export interface FirebaseClient {
 
 /** Requests that go from the phone straight to the payments partner. */
 export interface PartnerClient {
-  /** Rejects with a ConnectionError when the partner is unreachable or refuses pinToken. */
-  fetchCardPin: (pinToken: string) => Promise<string>;
+  /** Rejects with a ConnectionError when the partner is unreachable or refuses the token. */
+  fetchCardPin: (pinToken: { url: string; token: string }) => Promise<string>;
 }
 
 export interface AppConfig {
   appVersion: string;
   /** The host of HTTPS checkout links: `https://<checkoutLinkDomain>/checkout/<id>`. */
   checkoutLinkDomain: string;
-  supportEmail: string;
-  /** In E.164 format. */
-  supportPhoneNumber: string;
 }
