@@ -1,1 +1,1 @@
-export const ASSISTANT_ERROR_CODES = [] as const;
+export const ASSISTANT_ERROR_CODES = ['draft_expired', 'draft_already_confirmed'] as const;
