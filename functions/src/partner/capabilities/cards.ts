@@ -47,7 +47,6 @@ export interface CardAuthorization {
 export interface IssuedCardCapability {
   /** The caller chooses reference. A repeated reference returns the same card. */
   issueCard(request: { reference: string; holderName: string }): Promise<PartnerCard>;
-  setCardFrozen(request: { cardToken: string; isFrozen: boolean }): Promise<void>;
   /** Idempotent. */
   terminateCard(cardToken: string): Promise<void>;
   /** The phone POSTs the JSON `{ token }` to url, once, and receives `{ pin }`. */
