@@ -1,1 +1,15 @@
-export {};
+export * from './constants';
+export * from './findLikelyBanks';
+export * from './findLikelyNetwork';
+export * from './formatPowerToken';
+export * from './getMoneyLocation';
+export { parseCustomerId } from './parseCustomerId';
+export { parseInviteCode } from './parseInviteCode';
+export type * from './payees';
+export type * from './paymentRequest';
+export type * from './quote';
+export * from './repeatPayment';
+export * from './sourceOptions';
+export type * from './summaries';
+export type * from './transaction';
+export * from './transactionTypes';
