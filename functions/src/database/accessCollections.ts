@@ -39,7 +39,7 @@ export interface DeviceDocument {
   name: string;
   publicKey: string;
   status: 'pending' | 'trusted' | 'revoked';
-  /** Null for an account's first device, and after sign-out. */
+  /** Null for an account's first device. */
   approval: DeviceApproval | null;
   pushToken: PushToken | null;
   /** End of the restriction that follows recovery or a support approval. */
@@ -59,12 +59,18 @@ export interface OneTimeCodeDocument {
   failedAttemptCount: number;
   issuedAt: number;
   expiresAt: number;
-  usedAt: number | null;
   deleteAt: Date;
+}
+
+/** Reserves a unique field of a User. The document id is the field's value. */
+interface UniqueValueDocument {
+  userId: string;
 }
 
 interface AccessCollections {
   users: Collection<UserDocument>;
+  phoneNumbers: Collection<UniqueValueDocument>;
+  inviteCodes: Collection<UniqueValueDocument>;
   devices: Collection<DeviceDocument>;
   recoveryCredentials: Collection<RecoveryCredentialDocument>;
   oneTimeCodes: Collection<OneTimeCodeDocument>;
@@ -73,6 +79,8 @@ interface AccessCollections {
 export function createAccessCollections(firestore: Firestore): AccessCollections {
   return {
     users: getCollection(firestore, 'users'),
+    phoneNumbers: getCollection(firestore, 'phoneNumbers'),
+    inviteCodes: getCollection(firestore, 'inviteCodes'),
     devices: getCollection(firestore, 'devices'),
     recoveryCredentials: getCollection(firestore, 'recoveryCredentials'),
     oneTimeCodes: getCollection(firestore, 'oneTimeCodes'),
