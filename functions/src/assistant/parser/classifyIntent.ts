@@ -1,0 +1,111 @@
+import { classifyPayment, type PaymentIntent } from './classifyPayment';
+import { isNegated, isOutOfScope, isPastedMessage, isQuestion } from './detectNonRequest';
+import { asksAboutBalance, asksAboutTransactions } from './detectQuery';
+import type { Entities } from './extractEntities';
+import type { Message } from './normalizeMessage';
+import { countUnknownWords, hasSequence, hasTag } from './phraseQueries';
+import { PAYMENT_VERBS } from './tagGroups';
+
+export type Intent =
+  | PaymentIntent
+  | 'query_balance'
+  | 'query_transactions'
+  | 'query_points'
+  | 'freeze_card'
+  | 'create_reminder'
+  | 'save_memory'
+  | 'unknown';
+
+type Rule = (message: Message, entities: Entities) => boolean;
+
+function requestsReminder(message: Message, { schedule }: Entities): boolean {
+  // "Remind me how much I spent" is a question.
+  const asksToRecall =
+    hasSequence(message, ['remind'], ['howMuch', 'balance'], 2) ||
+    hasSequence(message, ['remind'], ['spending', 'pastPayment'], 4);
+  const asksToRemove = hasSequence(message, ['unsupported'], ['remind'], 3);
+  return hasTag(message, 'remind') && !asksToRemove && (schedule.isRecurring || !asksToRecall);
+}
+
+function requestsMemory(message: Message, { identifiers, hasAmount, name }: Entities): boolean {
+  const hasPaymentVerb = hasTag(message, ...PAYMENT_VERBS);
+  if (hasTag(message, 'noteThat')) {
+    return true;
+  }
+  if (identifiers.length === 0) {
+    const namesSubject = hasTag(
+      message,
+      'phone',
+      'ownPhone',
+      'account',
+      'power',
+      'cable',
+      'cableBiller',
+    );
+    return (
+      hasTag(message, 'save') &&
+      namesSubject &&
+      !hasPaymentVerb &&
+      !hasAmount &&
+      !hasTag(message, 'money', 'howMuch')
+    );
+  }
+  if (hasTag(message, 'save')) {
+    return !(hasPaymentVerb && hasAmount);
+  }
+  const isStatement = (hasTag(message, 'copula') || name?.marker === 'as') && !isQuestion(message);
+  return (
+    isStatement &&
+    !hasAmount &&
+    !hasPaymentVerb &&
+    !hasTag(message, 'want', 'data', 'airtime', 'gigabytes', 'megabytes')
+  );
+}
+
+function requestsFreeze(message: Message): boolean {
+  const hasTarget = hasTag(message, 'card', 'account', 'cardEnding', 'rail');
+  const isVerbAlone = countUnknownWords(message) === 0 && hasTag(message, 'freezeAlone');
+  const reportsLostCard =
+    hasTag(message, 'loss') &&
+    hasTag(message, 'card') &&
+    !hasTag(message, ...PAYMENT_VERBS, 'history', 'spending');
+  return (
+    !hasTag(message, 'unsupported', 'inquiry') &&
+    ((hasTag(message, 'freeze') && hasTarget) || isVerbAlone || reportsLostCard)
+  );
+}
+
+/** "If I withdraw 5k, how much will remain?" still asks for the balance. */
+function isHypothetical(message: Message): boolean {
+  return (
+    hasTag(message, 'hypothetical') &&
+    !hasTag(message, 'remainder', 'enough', 'balance', 'points', 'history')
+  );
+}
+
+/** The first rule that matches decides, so each rule assumes that those above it did not. */
+const RULES: [Intent, Rule][] = [
+  ['unknown', isPastedMessage],
+  ['unknown', isNegated],
+  ['create_reminder', requestsReminder],
+  ['save_memory', requestsMemory],
+  ['unknown', isHypothetical],
+  ['freeze_card', requestsFreeze],
+  ['query_points', (message) => hasTag(message, 'points')],
+  ['query_transactions', asksAboutTransactions],
+  ['query_balance', asksAboutBalance],
+  ['unknown', isOutOfScope],
+];
+
+/** The third stage. A payment is considered last, after every reading that moves no money. */
+export function classifyIntent(message: Message, entities: Entities): Intent {
+  const [intent] = RULES.find(([, matchesRule]) => matchesRule(message, entities)) ?? [];
+  if (intent !== undefined) {
+    return intent;
+  }
+  const paymentIntent = classifyPayment(message, entities);
+  if (paymentIntent === undefined) {
+    return 'unknown';
+  }
+  return entities.schedule.isRecurring ? 'create_reminder' : paymentIntent;
+}

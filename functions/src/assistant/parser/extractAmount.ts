@@ -1,0 +1,162 @@
+import { parseNairaAmount } from '@aljihu/contracts';
+import { getLexicon, type Tag } from './lexicon';
+import type { Message, Span } from './normalizeMessage';
+import { getTextAt, hasTag, hasTagAt } from './phraseQueries';
+import { readNumber } from './readNumber';
+
+export interface AmountMention extends Span {
+  /** Undefined when the mention can be read in more than one way. */
+  amountKobo: number | undefined;
+}
+
+export interface Amount {
+  mentions: AmountMention[];
+  /** Set only when every mention has the same single reading. */
+  amountKobo: number | undefined;
+}
+
+const KOBO_PER_NAIRA = 100;
+// A smaller number with no currency is usually a count: "2 days", "last 5", "flat 12".
+const MIN_UNMARKED_KOBO = 50 * KOBO_PER_NAIRA;
+const SUFFIXES = ['k', 'm', 'thousand', 'million'];
+const COUNTED_NOUNS: Tag[] = [
+  'minuteUnit',
+  'hourUnit',
+  'dayUnit',
+  'weekUnit',
+  'monthUnit',
+  'points',
+  'history',
+];
+
+function isCurrencyAt(message: Message, index: number): boolean {
+  return hasTagAt(message, index, 'naira', 'foreignCurrency') || getTextAt(message, index) === 'n';
+}
+
+function isAttached(message: Message, index: number): boolean {
+  const [previousToken, token] = [message.tokens[index - 1], message.tokens[index]];
+  return token?.separator === '' && token.kind !== 'boundary' && previousToken?.kind !== 'boundary';
+}
+
+/** Reads `2,000.50`, `1.5k` and `2m`. Igbo's "m" means "my", so that suffix must be attached. */
+function readDigits(message: Message, startIndex: number): AmountMention {
+  const nextWord = getTextAt(message, startIndex + 1);
+  const hasSuffix =
+    SUFFIXES.includes(nextWord) && (nextWord !== 'm' || isAttached(message, startIndex + 1));
+  const result = parseNairaAmount(getTextAt(message, startIndex) + (hasSuffix ? nextWord : ''));
+  return {
+    startIndex,
+    endIndex: startIndex + (hasSuffix ? 2 : 1),
+    amountKobo: result.ok ? result.value : undefined,
+  };
+}
+
+function readMention(message: Message, startIndex: number): AmountMention | undefined {
+  const digits =
+    message.tokens[startIndex]?.kind === 'number' ? readDigits(message, startIndex) : undefined;
+  const words = readNumber(message, startIndex);
+  if (words === undefined || (digits !== undefined && digits.endIndex >= words.endIndex)) {
+    return digits;
+  }
+  return { startIndex, endIndex: words.endIndex, amountKobo: words.value * KOBO_PER_NAIRA };
+}
+
+/** True for `-500`, `.5k`, `1e3`, `2k5` and `500x`, whose digits are only a part of the number. */
+function hasAttachedText(message: Message, { startIndex, endIndex }: Span): boolean {
+  const [previousToken, token] = [message.tokens[startIndex - 1], message.tokens[startIndex]];
+  return (
+    (/(^|\s)-$/.test(token?.separator ?? '') && (startIndex === 1 || token?.separator !== '-')) ||
+    (previousToken?.typedText === '.' &&
+      previousToken.separator !== '' &&
+      token?.separator === '') ||
+    (isAttached(message, startIndex) &&
+      !isCurrencyAt(message, startIndex - 1) &&
+      message.phrasesByToken[startIndex - 1]?.length === 0) ||
+    (isAttached(message, endIndex) && !isCurrencyAt(message, endIndex))
+  );
+}
+
+/** True when the words around a number could change it: "two fifty", "dubu biyr", "1k five". */
+function hasUnreadNumberWords(message: Message, mention: AmountMention): boolean {
+  const { numberWords, numeralGrammars, knownWords } = getLexicon();
+  const { startIndex, endIndex, amountKobo = 0 } = mention;
+  const lastWord = getTextAt(message, endIndex - 1);
+  const nextWord = getTextAt(message, endIndex);
+  const lacksCount =
+    endIndex === startIndex + 1 &&
+    numeralGrammars.some(({ multipliers }) => multipliers.has(lastWord)) &&
+    !knownWords.has(nextWord) &&
+    !/^\d{8}/.test(nextWord);
+  // In Nigerian English "two thousand five" is 2,500.
+  const endsInShortHundreds =
+    SUFFIXES.includes(getTextAt(message, endIndex - 2)) &&
+    (amountKobo / KOBO_PER_NAIRA) % 1000 < 10;
+  const hasUnreadHalf = numeralGrammars.some(({ halves }) => halves.includes(nextWord));
+  return (
+    lacksCount ||
+    endsInShortHundreds ||
+    hasUnreadHalf ||
+    numberWords.has(nextWord) ||
+    numberWords.has(getTextAt(message, startIndex - 1))
+  );
+}
+
+function isAmountMention(
+  message: Message,
+  { startIndex, endIndex, amountKobo }: AmountMention,
+): boolean {
+  if (
+    isCurrencyAt(message, startIndex - 1) ||
+    hasTagAt(message, endIndex, 'naira', 'foreignCurrency')
+  ) {
+    return true;
+  }
+  const isCount =
+    hasTagAt(message, endIndex, ...COUNTED_NOUNS) ||
+    /^(units|kwh)$/.test(getTextAt(message, endIndex));
+  const isSingleToken = endIndex === startIndex + 1;
+  const isZeroGroup = getTextAt(message, startIndex).startsWith('0');
+  return (
+    !(isCount && isSingleToken) && (isZeroGroup || (amountKobo ?? Infinity) >= MIN_UNMARKED_KOBO)
+  );
+}
+
+/** Joins `2 000` and `10, 000`. Any other adjacent numbers stay separate, and so are ambiguous. */
+function joinThousandsGroup(message: Message, mention: AmountMention): AmountMention {
+  const { startIndex, endIndex } = mention;
+  const groupIndex = message.tokens[endIndex]?.typedText === ',' ? endIndex + 1 : endIndex;
+  const digits = `${getTextAt(message, startIndex)} ${getTextAt(message, groupIndex)}`;
+  if (endIndex > startIndex + 1 || !/^\d{1,3} \d{3}(\.\d\d)?$/.test(digits)) {
+    return mention;
+  }
+  const result = parseNairaAmount(digits);
+  const isUnambiguous = result.ok && digits.includes(' 0');
+  return {
+    startIndex,
+    endIndex: groupIndex + 1,
+    amountKobo: isUnambiguous ? result.value : undefined,
+  };
+}
+
+/** Reads the amount from a message whose identifiers, sizes and dates are masked. */
+export function extractAmount(message: Message): Amount {
+  const mentions: AmountMention[] = [];
+  let index = 0;
+  while (index < message.tokens.length) {
+    const reading = readMention(message, index);
+    const mention = reading && joinThousandsGroup(message, reading);
+    if (mention && isAmountMention(message, mention)) {
+      const isAmbiguous =
+        hasAttachedText(message, mention) || hasUnreadNumberWords(message, mention);
+      mentions.push(isAmbiguous ? { ...mention, amountKobo: undefined } : mention);
+    }
+    index = mention?.endIndex ?? index + 1;
+  }
+
+  const [amountKobo, ...otherAmounts] = new Set(mentions.map((mention) => mention.amountKobo));
+  const isCertain =
+    otherAmounts.length === 0 &&
+    amountKobo !== 0 &&
+    !hasTag(message, 'foreignCurrency', 'arithmetic');
+  return { mentions, amountKobo: isCertain ? amountKobo : undefined };
+}

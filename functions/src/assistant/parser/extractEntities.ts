@@ -1,0 +1,81 @@
+import { extractAmount, type Amount } from './extractAmount';
+import { extractDataSize } from './extractDataSize';
+import { extractIdentifiers } from './extractIdentifiers';
+import { extractName, type Name } from './extractName';
+import { extractSchedule, type Schedule } from './extractSchedule';
+import { maskSpans } from './maskSpans';
+import type { Message, Span } from './normalizeMessage';
+import { findPhrases, getTextAt, hasTag, hasTagAt } from './phraseQueries';
+
+export interface Entities {
+  /** The distinct phone, account, meter and smartcard numbers, as digits. */
+  identifiers: string[];
+  amount: Amount;
+  /** True also for an amount that is too ambiguous to read. */
+  hasAmount: boolean;
+  schedule: Schedule;
+  name: Name | undefined;
+  bankSlug: string | undefined;
+  dataMegabytes: number | undefined;
+  cardLast4: string | undefined;
+}
+
+function findCardEnding(message: Message): Span | undefined {
+  const startIndex = message.tokens.findIndex(
+    ({ text }, index) =>
+      /^\d{4}$/.test(text) &&
+      (hasTagAt(message, index - 1, 'cardEnding') ||
+        (hasTagAt(message, index - 1, 'card') && hasTag(message, 'freeze'))),
+  );
+  return startIndex === -1 ? undefined : { startIndex, endIndex: startIndex + 1 };
+}
+
+/** Returns the recipient's bank. In "from my GTB card" the bank belongs to the source. */
+function findBankSlug(message: Message): string | undefined {
+  const [slug, ...otherSlugs] = new Set(
+    findPhrases(message, 'bank')
+      .filter(({ startIndex, endIndex }) => {
+        const markerIndex =
+          startIndex - (hasTagAt(message, startIndex - 1, 'determiner', 'account') ? 2 : 1);
+        const isAfterFrom =
+          hasTagAt(message, markerIndex, 'from') &&
+          !/^(with|via)$/.test(getTextAt(message, startIndex - 1));
+        return !isAfterFrom && !hasTagAt(message, endIndex, 'card');
+      })
+      .map(({ value }) => value),
+  );
+  return otherSlugs.length === 0 ? slug : undefined;
+}
+
+/** The second stage. Each extractor masks its tokens, so the amount is read from what is left. */
+export function extractEntities(message: Message): Entities {
+  const cardEnding = findCardEnding(message);
+  const withoutLabels = maskSpans(message, [
+    cardEnding,
+    ...findPhrases(message, 'network', 'bank', 'numberHomograph'),
+  ]);
+  const identifiers = extractIdentifiers(withoutLabels);
+  const withoutIdentifiers = maskSpans(withoutLabels, identifiers);
+  const dataSize = extractDataSize(withoutIdentifiers);
+  const name = extractName(message);
+  const withoutSizeAndName = maskSpans(withoutIdentifiers, [dataSize, name]);
+  const schedule = extractSchedule({
+    ...withoutSizeAndName,
+    // The recipient of "send 2k to Sunday" is not a date.
+    phrases: message.phrases.filter(
+      ({ startIndex }) => getTextAt(withoutSizeAndName, startIndex) !== '',
+    ),
+  });
+  const amount = extractAmount(maskSpans(withoutIdentifiers, [dataSize, ...schedule.spans]));
+
+  return {
+    identifiers: [...new Set(identifiers.map(({ digits }) => digits))],
+    amount,
+    hasAmount: amount.mentions.length > 0,
+    schedule,
+    name,
+    bankSlug: findBankSlug(message),
+    dataMegabytes: dataSize?.megabytes,
+    cardLast4: cardEnding && getTextAt(message, cardEnding.startIndex),
+  };
+}

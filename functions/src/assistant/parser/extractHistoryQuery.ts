@@ -1,0 +1,38 @@
+import {
+  SPENDING_PERIODS,
+  type AssistantPaymentType,
+  type SpendingPeriod,
+} from '@aljihu/contracts';
+import type { Entities } from './extractEntities';
+import { findNamedProduct } from './findProduct';
+import type { Message } from './normalizeMessage';
+import { findPhrases, hasTag } from './phraseQueries';
+
+export interface HistoryQuery {
+  topic: 'token' | 'spending' | 'status' | 'list';
+  paymentType?: AssistantPaymentType;
+  period?: SpendingPeriod;
+  /** January is 0. */
+  monthIndex?: number;
+}
+
+function getTopic(message: Message): HistoryQuery['topic'] {
+  if (hasTag(message, 'howMuch', 'spending')) {
+    return 'spending';
+  }
+  if (hasTag(message, 'token')) {
+    return 'token';
+  }
+  return hasTag(message, 'status', 'pastQuestion', 'pastPayment') ? 'status' : 'list';
+}
+
+export function extractHistoryQuery(message: Message, entities: Entities): HistoryQuery {
+  const [month] = findPhrases(message, 'month').filter(({ startIndex }) => startIndex > 1);
+  const isTransfer = hasTag(message, 'transfer', 'send', 'pastTransfer');
+  return {
+    topic: getTopic(message),
+    paymentType: findNamedProduct(message, entities) ?? (isTransfer ? 'transfer' : undefined),
+    period: SPENDING_PERIODS.find((period) => hasTag(message, period)),
+    monthIndex: month && Number(month.value),
+  };
+}

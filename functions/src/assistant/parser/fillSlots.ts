@@ -1,0 +1,116 @@
+import {
+  parsePhoneNumber,
+  suggestAccountNumber,
+  type AssistantPaymentType,
+} from '@aljihu/contracts';
+import { PHONE_ACCOUNT_BANK_SLUGS } from '../vocabulary/banks';
+import type { PaymentIntent } from './classifyPayment';
+import type { Entities } from './extractEntities';
+import { findNamedProduct, isPhoneIdentifier } from './findProduct';
+import type { Tag } from './lexicon';
+import type { Message } from './normalizeMessage';
+import { findPhrases, hasTag, hasTagAt } from './phraseQueries';
+
+export interface Slots {
+  amountKobo?: number;
+  /** E.164, or `self` for the user's own line. */
+  phoneNumber?: string;
+  accountNumber?: string;
+  bankSlug?: string;
+  billerSlug?: string;
+  recipientName?: string;
+  /** A meter or smartcard number. */
+  customerId?: string;
+  dataMegabytes?: number;
+  /** True when the message has a number that cannot be the target, or has more than one. */
+  hasInvalidNumber?: boolean;
+}
+
+const BILLER_TAGS: Partial<Record<PaymentIntent, Tag>> = {
+  airtime: 'network',
+  data: 'network',
+  cable: 'cableBiller',
+  power: 'powerBiller',
+};
+
+function getPhoneNumber(digits: string): string | undefined {
+  const result = parsePhoneNumber(digits);
+  return result.ok ? result.value : undefined;
+}
+
+function readTransferTarget(digits: string, bankSlug: string | undefined): Slots {
+  if (digits.length === 10) {
+    return { accountNumber: digits };
+  }
+  return PHONE_ACCOUNT_BANK_SLUGS.includes(bankSlug ?? '')
+    ? { accountNumber: suggestAccountNumber(digits) ?? undefined }
+    : { phoneNumber: getPhoneNumber(digits) };
+}
+
+function readTarget(
+  message: Message,
+  { identifiers, bankSlug }: Entities,
+  type: PaymentIntent,
+): Slots {
+  const isPhoneProduct = type === 'airtime' || type === 'data';
+  const [digits] = identifiers;
+  if (digits === undefined) {
+    return isPhoneProduct && hasTag(message, 'ownPhone') ? { phoneNumber: 'self' } : {};
+  }
+  const phoneTarget = isPhoneProduct
+    ? { phoneNumber: getPhoneNumber(digits) }
+    : { customerId: digits };
+  const target = type === 'transfer' ? readTransferTarget(digits, bankSlug) : phoneTarget;
+  const isValid = identifiers.length === 1 && !Object.values(target).includes(undefined);
+  return isValid ? target : { hasInvalidNumber: true };
+}
+
+/** A word that nothing marks as a name counts only beside a number, or when it is a relation. */
+function readRecipientName(
+  message: Message,
+  { name, identifiers }: Entities,
+  type: PaymentIntent,
+): string | undefined {
+  if (name === undefined) {
+    return undefined;
+  }
+  const isRelation = hasTagAt(message, name.startIndex, 'person');
+  if (type === 'bill') {
+    return isRelation ? name.text : undefined;
+  }
+  return name.marker !== 'none' || isRelation || identifiers.length > 0 ? name.text : undefined;
+}
+
+/** Returns the kind of payment that a saved number is for. A phone number is saved as `airtime`. */
+export function inferMemoryType(
+  message: Message,
+  entities: Entities,
+): AssistantPaymentType | undefined {
+  if (entities.bankSlug !== undefined) {
+    return 'transfer';
+  }
+  const product = findNamedProduct(message, entities);
+  if (product !== undefined) {
+    return product === 'data' ? 'airtime' : product;
+  }
+  if (entities.identifiers.some(isPhoneIdentifier) || hasTag(message, 'network')) {
+    return 'airtime';
+  }
+  if (hasTag(message, 'account') || entities.identifiers.some((digits) => digits.length === 10)) {
+    return 'transfer';
+  }
+  return hasTag(message, 'phone', 'ownPhone') ? 'airtime' : undefined;
+}
+
+/** Assigns entities to the slots of one payment type: ten digits are an account or a smartcard. */
+export function fillSlots(message: Message, entities: Entities, type: PaymentIntent): Slots {
+  const billerTag = BILLER_TAGS[type];
+  return {
+    ...readTarget(message, entities, type),
+    amountKobo: entities.amount.amountKobo,
+    recipientName: readRecipientName(message, entities, type),
+    bankSlug: type === 'transfer' ? entities.bankSlug : undefined,
+    billerSlug: billerTag && findPhrases(message, billerTag)[0]?.value,
+    dataMegabytes: type === 'data' ? entities.dataMegabytes : undefined,
+  };
+}

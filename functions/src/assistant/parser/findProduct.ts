@@ -1,0 +1,60 @@
+import { parsePhoneNumber, type AssistantPaymentType } from '@aljihu/contracts';
+import type { Entities } from './extractEntities';
+import type { Message } from './normalizeMessage';
+import { findPhrases, hasSequence, hasTag, hasTagAt } from './phraseQueries';
+import { PAYMENT_VERBS } from './tagGroups';
+
+type Product = Exclude<AssistantPaymentType, 'transfer'>;
+
+/** A ten-digit number is an account number, even when it could be a phone number without its 0. */
+export function isPhoneIdentifier(digits: string): boolean {
+  return digits.length > 10 && parsePhoneNumber(digits).ok;
+}
+
+/** Returns the product that the message names outright. */
+export function findNamedProduct(
+  message: Message,
+  { dataMegabytes }: Entities,
+): Product | undefined {
+  if (hasTag(message, 'cableBiller')) {
+    return 'cable';
+  }
+  if (hasTag(message, 'powerBiller')) {
+    return 'power';
+  }
+  if (dataMegabytes !== undefined) {
+    return 'data';
+  }
+  // In "airtime, not data" and "from credit" the noun is not what the user buys.
+  const nouns = findPhrases(message, 'airtime', 'data', 'cable', 'power', 'token').filter(
+    ({ startIndex }) => !hasTagAt(message, startIndex - 1, 'negator', 'source'),
+  );
+  // In "my data is finished, buy airtime" the product after the verb is the requested one.
+  const verbIndex = findPhrases(message, ...PAYMENT_VERBS)[0]?.startIndex ?? 0;
+  const noun = nouns.find(({ startIndex }) => startIndex >= verbIndex) ?? nouns[0];
+  return noun && (noun.tag === 'token' ? 'power' : (noun.tag as Product));
+}
+
+/** Returns the product of "load 500", "sub my line", "buy 200 card" or "MTN 200 0803...". */
+export function findImpliedProduct(
+  message: Message,
+  { identifiers, bankSlug, hasAmount }: Entities,
+): Product | undefined {
+  const isMoneyTransfer =
+    hasTag(message, 'send', 'transfer') && hasTag(message, 'money', 'account', 'foreignCurrency');
+  if (isMoneyTransfer || (bankSlug !== undefined && !hasTag(message, 'network'))) {
+    return undefined;
+  }
+  if (hasTag(message, 'subscription', 'plan') && !hasTag(message, 'bill')) {
+    return hasTag(message, 'subscription', 'network') ? 'data' : undefined;
+  }
+  const isForPhone =
+    hasTag(message, 'network') ||
+    (hasTag(message, 'ownPhone') && hasAmount) ||
+    (identifiers.some(isPhoneIdentifier) &&
+      hasAmount &&
+      !hasTag(message, 'send', 'transfer', 'pay'));
+  const buysRechargeCard =
+    hasAmount && hasSequence(message, ['buy'], ['card'], 4) && !hasTag(message, 'from');
+  return hasTag(message, 'recharge') || isForPhone || buysRechargeCard ? 'airtime' : undefined;
+}

@@ -1,0 +1,186 @@
+type VerbConcept =
+  /** Always means a transfer. */
+  | 'transfer'
+  /** Means a transfer when its object is money. */
+  | 'send'
+  /** A common verb (put, take, give) that counts only directly before money or a product. */
+  | 'move'
+  | 'pay'
+  /** "Pay the fee of": means a bill, whatever noun follows. */
+  | 'payBill'
+  /** Asks for help with a bill, without the verb "pay". */
+  | 'billHelp'
+  | 'buy'
+  /** Means airtime unless the message names another product. */
+  | 'recharge'
+  | 'want'
+  | 'freeze'
+  /** Means a card freeze even with no object. */
+  | 'freezeAlone'
+  | 'remind'
+  | 'save'
+  /** "Remember that": saves whatever follows. */
+  | 'noteThat'
+  | 'show'
+  | 'copula'
+  /** Marks a description, where a request with no verb would be assumed. */
+  | 'statement';
+
+type NounConcept =
+  | 'money'
+  | 'naira'
+  | 'foreignCurrency'
+  | 'account'
+  | 'rail'
+  | 'card'
+  | 'cardEnding'
+  | 'phone'
+  | 'ownPhone'
+  | 'airtime'
+  | 'data'
+  /** Means data unless the message names another product. */
+  | 'subscription'
+  | 'plan'
+  | 'payment'
+  | 'cable'
+  | 'power'
+  | 'token'
+  | 'bill'
+  /** A bill noun that a common verb is enough to pay. */
+  | 'debt'
+  | 'points'
+  | 'balance'
+  | 'history'
+  | 'gigabytes'
+  | 'megabytes';
+
+type MoodConcept =
+  /** Negates a verb that follows it in the same clause. */
+  | 'negator'
+  /** A complete prohibition or cancellation. */
+  | 'prohibition'
+  | 'hypothetical'
+  | 'question'
+  | 'howMuch'
+  | 'price'
+  /** Marks a question about, or a complaint against, a service. */
+  | 'inquiry'
+  | 'unsupported'
+  /** An object of "send" or "buy" that is not money or a product. */
+  | 'offTopic'
+  /** Money that another person sends, or is asked to send. */
+  | 'incoming'
+  /** "Send me": orders a product, but is never a transfer to someone else. */
+  | 'toSender'
+  | 'pastQuestion'
+  | 'pastPayment'
+  | 'pastTransfer'
+  | 'spending'
+  | 'status'
+  | 'remainder'
+  | 'enough'
+  | 'possession'
+  | 'loss'
+  /** Appears only in bank alerts and scam messages. */
+  | 'pasted'
+  /** Common in bank alerts and scam messages; two of them mark one. */
+  | 'pastedHint'
+  /** Makes the amount depend on arithmetic. */
+  | 'arithmetic'
+  /** A phrase in which a number word has another meaning. */
+  | 'numberHomograph'
+  | 'greeting'
+  | 'thanks'
+  | 'confirmation';
+
+type NameConcept =
+  | 'to'
+  | 'for'
+  /** "From" or "with". */
+  | 'from'
+  /** "From" only. */
+  | 'source'
+  | 'as'
+  | 'determiner'
+  /** A relation or title, which is a name or a part of one. */
+  | 'person'
+  /** A vocabulary word that is also a given name. */
+  | 'ambiguousName'
+  /** A common word with no meaning here, listed so that it is never read as a name. */
+  | 'stopWord';
+
+type TimeConcept =
+  | 'every'
+  | 'daily'
+  | 'weekly'
+  | 'monthly'
+  /** A recurrence that a local notification cannot follow. */
+  | 'otherInterval'
+  | 'workdays'
+  | 'monthStart'
+  | 'monthEnd'
+  | 'dayPrefix'
+  | 'ordinalSuffix'
+  | 'hourPrefix'
+  | 'hourSuffix'
+  | 'halfHour'
+  | 'morning'
+  | 'afternoon'
+  | 'evening'
+  | 'night'
+  | 'noon'
+  | 'minuteUnit'
+  | 'hourUnit'
+  | 'dayUnit'
+  | 'weekUnit'
+  | 'monthUnit'
+  | 'delay'
+  | 'today'
+  | 'tomorrow'
+  | 'dayAfterTomorrow'
+  | 'nextWeek'
+  | 'yesterday'
+  | 'thisWeek'
+  | 'lastWeek'
+  | 'thisMonth'
+  | 'lastMonth'
+  | 'thisYear'
+  | 'lastYear';
+
+export type Concept = VerbConcept | NounConcept | MoodConcept | NameConcept | TimeConcept;
+
+/**
+ * Comma-separated phrases, in lower case and without diacritics, apostrophes or hyphens.
+ * `a/b` is either word, `a?` is an optional word, and `^` is a clause boundary. A phrase hides the
+ * shorter phrases inside it, so "credit card" is not "credit".
+ */
+export type PhraseList = string;
+
+export interface Numerals {
+  /** True for "dubu biyu" (thousand two); false for "two thousand". */
+  isMultiplierFirst: boolean;
+  /** Comma-separated entries, each a value followed by its spellings. */
+  counts: string;
+  multipliers: string;
+  /** Words that add the next term. */
+  connectors: string[];
+  /** Words that can stand inside a number without changing it. */
+  particles: string[];
+  /** Words that add half of the preceding multiplier. */
+  halves: string[];
+  /** A word that adds ten to the count after it. */
+  teenPrefix?: string;
+  /** A word for "one" that precedes a multiplier. */
+  article?: string;
+}
+
+export interface Vocabulary {
+  concepts: Partial<Record<Concept, PhraseList>>;
+  /** Sunday first. */
+  weekdays?: PhraseList[];
+  /** January first. */
+  months?: PhraseList[];
+  numerals?: Numerals;
+  /** Space-separated words whose misspellings are corrected. */
+  keywords?: string;
+}
