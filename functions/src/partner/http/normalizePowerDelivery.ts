@@ -1,11 +1,10 @@
 import type { PowerDelivery } from '../PaymentsPartner';
 import type { WirePower } from '../wire/moneySchemas';
 
-const TOKEN_DIGIT_COUNT = 20;
+const TOKEN_PATTERN = /\b\d(?:[ -]?\d){19}\b/;
 
 function extractToken(text: string | null): string | null {
-  const digits = text?.replace(/\D/g, '');
-  return digits?.length === TOKEN_DIGIT_COUNT ? digits : null;
+  return text?.match(TOKEN_PATTERN)?.[0].replace(/\D/g, '') ?? null;
 }
 
 /** Billers label and separate token digits freely, and send "" or "N/A" for a late token. */

@@ -58,7 +58,7 @@ const powerSchema = z.object({
   meterType: z.enum(['prepaid', 'postpaid']),
   token: textSchema
     .nullable()
-    .describe('As the biller wrote it: 20 digits with any separators, or "" or "N/A" while late.'),
+    .describe('As the biller wrote it: 20 digits, grouped or labelled, or "" or "N/A" while late.'),
   keyChangeTokens: z.array(textSchema).max(4),
   units: textSchema.nullable(),
 });
