@@ -21,7 +21,7 @@ interface SandboxOptions {
   clock?: { now(): number };
 }
 
-export interface RunningSandbox {
+interface RunningSandbox {
   url: string;
   close: () => Promise<void>;
 }

@@ -39,8 +39,9 @@ function renderOperation(operation: SandboxOperation): Markup {
   const buttons = ACTIONS.filter(({ fromStatus }) => fromStatus === status).map(({ name, label }) =>
     renderActionButton(label, `/payments/${reference}/${name}`),
   );
-  return html`${renderStatusRow(`${KIND_LABELS[kind]} ${formatNaira(amountKobo)}`, status)}
-    <small>${formatLagosTime(createdAt)} · ${reference}</small>
+  return html`${renderStatusRow(formatNaira(amountKobo), status)}
+    <p>${KIND_LABELS[kind]} at ${formatLagosTime(createdAt)}</p>
+    <small>${reference}</small>
     <div class="actions">${buttons}</div>`;
 }
 

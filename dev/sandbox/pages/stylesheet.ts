@@ -16,14 +16,14 @@ body {
   background: var(--background); color: var(--text); font: 16px/1.45 system-ui, sans-serif;
 }
 header { color: var(--secondary); font-size: 13px; font-weight: 600; }
-nav { display: flex; flex-wrap: wrap; gap: 0 16px; border-bottom: 1px solid var(--line); }
-nav a { padding: 13px 0; color: var(--secondary); text-decoration: none; }
+nav { display: flex; flex-wrap: wrap; border-bottom: 1px solid var(--line); }
+nav a { flex: auto; padding: 13px 0; text-align: center; color: var(--secondary); text-decoration: none; }
 nav a[aria-current='page'] { color: var(--accent); box-shadow: 0 2px var(--accent); }
 a { color: var(--accent); }
 h1 { margin: 20px 0 4px; font-size: 24px; }
 h2 { margin: 28px 0 4px; font-size: 18px; }
 p { margin: 4px 0; }
-small, .description, dt { color: var(--secondary); }
+small, dt, .description, ::placeholder { color: var(--secondary); }
 code { font: 600 14px/1.6 ui-monospace, monospace; user-select: all; }
 section, ul { margin: 12px 0; padding: 16px; border: 1px solid var(--line); border-radius: 12px; background: var(--surface); }
 ul { padding-block: 0; list-style: none; }
@@ -34,6 +34,7 @@ dd { margin-bottom: 12px; font-size: 20px; font-weight: 600; user-select: all; }
 summary { padding: 12px 0; color: var(--accent); cursor: pointer; }
 .amount { font-size: 32px; font-weight: 700; }
 .row { display: flex; flex-wrap: wrap; gap: 0 12px; justify-content: space-between; }
+.example { display: grid; grid-template-columns: repeat(auto-fit, minmax(14rem, 1fr)); }
 .columns { display: grid; grid-template-columns: 1fr 1fr; gap: 12px; }
 .actions { display: flex; flex-wrap: wrap; gap: 0 8px; }
 .actions > * { flex: 1 1 auto; width: auto; }

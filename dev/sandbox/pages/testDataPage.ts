@@ -5,7 +5,8 @@ import { EXAMPLES_BY_TITLE } from './testDataExamples';
 export function renderTestDataPage(): Markup {
   const sections = Object.entries(EXAMPLES_BY_TITLE).map(([title, examples]) => {
     const rows = examples.map(
-      ([number, result]) => html`<li class="row"><code>${number}</code><span>${result}</span></li>`,
+      ([number, result]) =>
+        html`<li class="example"><code>${number}</code><span>${result}</span></li>`,
     );
     return html`<h2>${title}</h2>
       <ul>

@@ -1,4 +1,4 @@
-export type PartnerUnavailableReason =
+type PartnerUnavailableReason =
   | 'timeout'
   | 'connection_failed'
   | 'server_error'

@@ -10,7 +10,7 @@ export type PartnerEvent =
   // The HTTP response must carry formatAuthorizationReply's body within 4 s.
   | { type: 'authorization_requested'; authorization: CardAuthorization };
 
-export type WebhookParseResult =
+type WebhookParseResult =
   | { status: 'verified'; event: PartnerEvent }
   | { status: 'invalid_signature' }
   // Correctly signed, but not an event of this contract. Acknowledge it, so that it is not resent.

@@ -1,3 +1,4 @@
+import { FAILURE_REASONS } from '@aljihu/contracts';
 import { accountNumberSchema, koboSchema } from '@aljihu/contracts/schemas';
 import * as z from 'zod';
 import { currencySchema, identifierSchema, pageUrlSchema, textSchema } from './fields';
@@ -13,24 +14,8 @@ export const moneyKindSchema = z.enum([
 
 export const moneyStatusSchema = z.enum(['pending', 'succeeded', 'failed', 'reversed']);
 
-export const failureReasonSchema = z.enum([
-  'insufficient_funds',
-  'card_declined',
-  'card_expired',
-  'challenge_cancelled',
-  'challenge_expired',
-  'account_not_found',
-  'bank_unavailable',
-  'customer_not_found',
-  'biller_unavailable',
-  'price_changed',
-  'amount_below_minimum',
-  'duplicate_purchase',
-  'checkout_already_paid',
-  'checkout_expired',
-  'invalid_request',
-  'processing_failed',
-]);
+// hold_released describes a card authorization, which is not a money operation.
+export const failureReasonSchema = z.enum(FAILURE_REASONS).exclude(['hold_released']);
 
 const baseRequestSchema = z.object({ reference: identifierSchema, amountKobo: koboSchema });
 
