@@ -31,6 +31,6 @@ export interface Dependencies {
   pollScheduler: PollScheduler;
   pushSender: PushSender;
   logger: Logger;
-  /** HMAC key for stored hashes of sign-in codes, recovery phrases and BVNs. */
+  /** HMAC key for stored hashes of one-time codes and BVNs. */
   hashSecret: string;
 }
