@@ -37,6 +37,7 @@ function createProject(platform, testDirectories) {
     roots: testDirectories.map((directory) => `<rootDir>/${directory}`),
     testMatch: ['**/*.test.{ts,tsx}'],
     cacheDirectory: '<rootDir>/.cache/jest',
+    clearMocks: true,
     transform: { '\\.[jt]sx?$': babelTransformer, '\\.mjs$': babelTransformer },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     setupFilesAfterEnv: ['<rootDir>/e2e/support/mockNativeLibraries.ts'],

@@ -15,13 +15,21 @@ export interface FakeStorage extends KeyValueStorage {
   items: Map<string, string>;
 }
 
-export function createFakeStorage(): FakeStorage {
-  const items = new Map<string, string>();
+export function createFakeStorage(
+  items = new Map<string, string>(),
+  onChange?: () => void,
+): FakeStorage {
   return {
     items,
     getItem: async (key) => items.get(key) ?? null,
-    setItem: async (key, value) => void items.set(key, value),
-    removeItem: async (key) => void items.delete(key),
+    async setItem(key, value) {
+      items.set(key, value);
+      onChange?.();
+    },
+    async removeItem(key) {
+      items.delete(key);
+      onChange?.();
+    },
   };
 }
 

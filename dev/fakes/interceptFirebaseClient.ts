@@ -21,6 +21,8 @@ export interface InterceptedFirebaseClient extends FirebaseClient {
   dropResponses: (operation: OperationName) => () => void;
   /** Calls wait, and are sent when the returned function is called. */
   delayRequests: (operation: OperationName) => () => void;
+  /** Simulates the end of the process: no call is sent or settles from now on. */
+  abandonCalls: () => void;
 }
 
 function parseCall(request: ApiRequest): RecordedCall {
@@ -36,6 +38,11 @@ export function interceptFirebaseClient(
 ): InterceptedFirebaseClient {
   const calls: RecordedCall[] = [];
   const interceptors = new Map<string, Interceptor>();
+  let isAbandoned = false;
+
+  function blockIfAbandoned(): Promise<void> {
+    return isAbandoned ? new Promise(() => {}) : Promise.resolve();
+  }
 
   async function assertOnline(): Promise<void> {
     if (!(await network.isOnline())) {
@@ -58,10 +65,12 @@ export function interceptFirebaseClient(
       return client.signIn(customToken);
     },
     async callFunction(name, request, timeoutMs) {
+      await blockIfAbandoned();
       await assertOnline();
       const call = parseCall(request);
       calls.push(call);
-      const sendRequest = (): Promise<unknown> => client.callFunction(name, request, timeoutMs);
+      const sendRequest = (): Promise<unknown> =>
+        client.callFunction(name, request, timeoutMs).finally(blockIfAbandoned);
       const interceptor = interceptors.get(call.operation);
       return interceptor ? interceptor(sendRequest, call) : sendRequest();
     },
@@ -74,6 +83,9 @@ export function interceptFirebaseClient(
         await Promise.allSettled([sendRequest()]);
         throw new ConnectionError(`the ${operation} response was dropped`);
       }),
+    abandonCalls() {
+      isAbandoned = true;
+    },
     delayRequests(operation) {
       const resumeCallbacks: (() => void)[] = [];
       const removeInterceptor = interceptCalls(operation, (sendRequest) =>

@@ -1,6 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import moment from 'moment';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import type { DatePickerProps } from '../Platform';
 
@@ -20,6 +20,12 @@ export function NativeDatePicker({
   onSelect,
   onDismiss,
 }: DatePickerProps): ReactNode {
+  // On Android a new handler resets the open dialog to `value`.
+  const handleValueChange = useCallback(
+    (_event: unknown, date: Date) => onSelect(moment(date).format(DAY_FORMAT)),
+    [onSelect],
+  );
+
   return (
     <DateTimePicker
       mode="date"
@@ -29,7 +35,7 @@ export function NativeDatePicker({
       maximumDate={maximumDay ? parseDay(maximumDay) : undefined}
       locale={`${language}-NG`}
       themeVariant={colorScheme}
-      onValueChange={(_event, date) => onSelect(moment(date).format(DAY_FORMAT))}
+      onValueChange={handleValueChange}
       onDismiss={onDismiss}
     />
   );

@@ -1,8 +1,8 @@
 import { ApiError, extractApiError, type ApiRequest, type CallableName } from '@aljihu/contracts';
-import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
+import { onAuthStateChanged, signInWithCustomToken, signOut, type User } from 'firebase/auth';
 import { httpsCallable } from 'firebase/functions';
 import { ConnectionError } from '../ConnectionError';
-import type { FirebaseClient, KeyValueStorage } from '../Platform';
+import type { FirebaseClient, KeyValueStorage, Unsubscribe } from '../Platform';
 import type { FirebaseServices } from './initializeFirebase';
 import { rejectAfterTimeout } from './rejectAfterTimeout';
 
@@ -11,13 +11,15 @@ import { rejectAfterTimeout } from './rejectAfterTimeout';
 const USER_ID_STORAGE_KEY = 'session.userId';
 const SIGN_IN_TIMEOUT_MS = 20_000;
 
+/** No request is sent until services resolves, and none at all if it rejects. */
 export function createFirebaseClient(
-  { auth, functions }: FirebaseServices,
+  services: Promise<FirebaseServices>,
   secureStorage: KeyValueStorage,
 ): FirebaseClient {
   // httpsCallable ignores a failed token refresh and sends the request with no token. The server's
   // `unauthenticated` would then sign out a user who is only offline.
   async function refreshIdToken(): Promise<void> {
+    const { auth } = await services;
     await auth.authStateReady();
     await auth.currentUser?.getIdToken();
   }
@@ -29,6 +31,7 @@ export function createFirebaseClient(
   ): Promise<unknown> {
     try {
       await rejectAfterTimeout(refreshIdToken(), timeoutMs);
+      const { functions } = await services;
       const response = await httpsCallable(functions, name, { timeout: timeoutMs })(request);
       return response.data;
     } catch (error) {
@@ -38,6 +41,7 @@ export function createFirebaseClient(
 
   async function signIn(customToken: string): Promise<string> {
     try {
+      const { auth } = await services;
       const { user } = await rejectAfterTimeout(
         signInWithCustomToken(auth, customToken),
         SIGN_IN_TIMEOUT_MS,
@@ -49,27 +53,30 @@ export function createFirebaseClient(
     }
   }
 
+  function subscribeToSessionEnd(listener: () => void): Unsubscribe {
+    async function handleUserChange(user: User | null): Promise<void> {
+      if (!user && (await secureStorage.getItem(USER_ID_STORAGE_KEY))) {
+        await secureStorage.removeItem(USER_ID_STORAGE_KEY);
+        listener();
+      }
+    }
+    const subscription = services.then(
+      ({ auth }) => onAuthStateChanged(auth, (user) => void handleUserChange(user)),
+      () => null,
+    );
+    return () => void subscription.then((unsubscribe) => unsubscribe?.());
+  }
+
   return {
     callFunction,
     signIn,
     restoreSession: () => secureStorage.getItem(USER_ID_STORAGE_KEY),
     async signOut() {
       await secureStorage.removeItem(USER_ID_STORAGE_KEY);
+      const { auth } = await services;
       await signOut(auth);
     },
-    subscribeToSessionEnd(listener) {
-      async function endStoredSession(): Promise<void> {
-        if (await secureStorage.getItem(USER_ID_STORAGE_KEY)) {
-          await secureStorage.removeItem(USER_ID_STORAGE_KEY);
-          listener();
-        }
-      }
-      return onAuthStateChanged(auth, (user) => {
-        if (!user) {
-          void endStoredSession();
-        }
-      });
-    },
+    subscribeToSessionEnd,
   };
 }
 
