@@ -3,6 +3,7 @@ export * from './findLikelyBanks';
 export * from './findLikelyNetwork';
 export * from './formatPowerToken';
 export * from './getMoneyLocation';
+export * from './getPaymentProgress';
 export { parseCustomerId } from './parseCustomerId';
 export { parseInviteCode } from './parseInviteCode';
 export type * from './payees';

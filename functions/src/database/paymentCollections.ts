@@ -1,5 +1,6 @@
 import type {
   Payment,
+  PaymentCaseKind,
   PointsEntry,
   PointsSource,
   Recipient,
@@ -24,17 +25,17 @@ export interface Step {
   request: StepRequest;
   /** `waiting` until the previous step succeeds. At most one step of a Transaction is `pending`. */
   status: 'waiting' | 'pending' | 'succeeded' | 'failed' | 'reversed';
-  /** The time at which status became `pending`. Until then, the time of creation. */
+  /** While status is `waiting`, these two hold the time of creation. */
   startedAt: number;
+  lastSentAt: number;
   /** Committed before each send, so it is never lower than the number of requests made. */
   sendCount: number;
-  lastSentAt: number | null;
   /** True once the partner has reported any status for request.reference. */
   isAcknowledged: boolean;
   /** The amount that the partner moved, once the step has succeeded. */
   settledAmountKobo: number | null;
   /** The kinds of support case that the engine has opened for this step. */
-  caseKinds: string[];
+  caseKinds: PaymentCaseKind[];
 }
 
 export interface TransactionDocument extends Transaction {
@@ -120,13 +121,18 @@ export interface PaymentShortcutsDocument {
   lastCardId: string | null;
 }
 
+export interface Invite {
+  inviterId: string;
+  points: number;
+}
+
 /** The document id is userId. An invite credit can create it with only the first three fields. */
 export interface PointsAccountDocument {
   userId: string;
   points: number;
   pointsBySource: Partial<Record<PointsSource, number>>;
   /** The code that this user entered, and the reward at that time. */
-  invite: { inviterId: string; points: number } | null;
+  invite: Invite | null;
   hasPaidByCard: boolean;
 }
 

@@ -22,7 +22,9 @@ export type LedgerEvent =
   | 'refund_funded'
   | 'returned_to_rail'
   | 'refunded_to_card'
+  | 'card_refund_reversed'
   | 'card_refund_failed'
+  | 'charge_reversed'
   | 'loss_recovered';
 
 export interface Posting {

@@ -1,0 +1,18 @@
+import { SECOND_MS } from '@aljihu/contracts';
+import { iteratePages } from '../database/iteratePages';
+import type { Dependencies } from '../dependencies';
+import { scheduleNextPoll } from './scheduleNextPoll';
+
+// A task that is this late was lost, or its worker stopped before it could schedule the next one.
+const OVERDUE_AFTER_MS = 30 * SECOND_MS;
+
+/** Enqueues a poll, which runs at once, for each Transaction whose task is missing. */
+export async function pollOverdueTransactions(dependencies: Dependencies): Promise<void> {
+  const { database, clock } = dependencies;
+  const overdueQuery = database.transactions
+    .where('nextPollAt', '<=', clock.now() - OVERDUE_AFTER_MS)
+    .orderBy('nextPollAt');
+  for await (const transactions of iteratePages(overdueQuery)) {
+    await Promise.all(transactions.map((overdue) => scheduleNextPoll(dependencies, overdue)));
+  }
+}

@@ -1,0 +1,9 @@
+import type { Payment } from '@aljihu/contracts';
+import type { MoneyRequest } from '../../partner/PaymentsPartner';
+
+/** All that a payment type supplies to the engine. */
+export interface ResolvedPayment {
+  payment: Payment;
+  /** Null when the fulfillment is a Rail credit. */
+  fulfillmentRequest: MoneyRequest | null;
+}
