@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { sizes, spacing } from '../../constants/theme';
+import { useIsOnline } from '../../store/deviceStatusStore';
+import { Icon } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
+import { useTheme } from './useTheme';
+
+export function OfflineBanner(): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isOnline = useIsOnline();
+  if (isOnline) {
+    return null;
+  }
+  return (
+    <Row
+      accessible
+      aria-live="polite"
+      gap="sm"
+      style={[styles.banner, { backgroundColor: colors.pendingFill }]}
+    >
+      <Icon name="cloud-offline" color="pending" size={sizes.iconSmall} />
+      <Text variant="label" color="pending">
+        {t('common.offline.title')}
+      </Text>
+      <Text variant="caption" color="pending">
+        {t('common.offline.message')}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexWrap: 'wrap',
+    rowGap: 0,
+    marginBottom: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.sm,
+  },
+});

@@ -1,0 +1,147 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { createContext, useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radii, sizes, spacing } from '../../constants/theme';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+import { useTheme } from './useTheme';
+
+export interface SheetProps {
+  isOpen: boolean;
+  /** Called when the user dismisses the sheet, and not when isOpen becomes false. */
+  onClose: () => void;
+  title: string;
+  children?: ReactNode;
+}
+
+export const IsInSheetContext = createContext(false);
+
+// The library's own backdrop, background and handle carry English accessibility labels.
+function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel=""
+      accessibilityHint=""
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+      style={[props.style, { backgroundColor: colors.backdrop }]}
+    />
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+  const { colors } = useTheme();
+  return <View style={[style, styles.background, { backgroundColor: colors.surface }]} />;
+}
+
+function SheetHandle(): ReactNode {
+  const { colors } = useTheme();
+  return <View style={[styles.handle, { backgroundColor: colors.divider }]} />;
+}
+
+/** A modal bottom sheet, as tall as its content. Content taller than the screen scrolls. */
+export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+
+  useEffect(() => {
+    if (isOpen === isPresentedRef.current) {
+      return;
+    }
+    isPresentedRef.current = isOpen;
+    if (isOpen) {
+      Keyboard.dismiss();
+      modalRef.current?.present();
+    } else {
+      modalRef.current?.dismiss();
+    }
+  }, [isOpen]);
+
+  useEffect(() => {
+    if (!isOpen) {
+      return;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isOpen, onClose]);
+
+  function handleDismiss(): void {
+    if (isPresentedRef.current) {
+      isPresentedRef.current = false;
+      onClose();
+    }
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityLabel={title}
+      stackBehavior="push"
+      topInset={insets.top + spacing.xxl}
+      keyboardBlurBehavior="restore"
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <Column
+          gap="lg"
+          onAccessibilityEscape={onClose}
+          style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
+        >
+          <Row style={styles.header}>
+            <Text variant="section" accessibilityRole="header" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton
+              icon="close"
+              color="textSecondary"
+              label={t('common.close')}
+              onPress={onClose}
+            />
+          </Row>
+          <IsInSheetContext value>{children}</IsInSheetContext>
+        </Column>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: sizes.rowIcon,
+    height: spacing.xs,
+    marginTop: spacing.sm,
+    borderRadius: radii.round,
+  },
+  content: { paddingHorizontal: spacing.screen },
+  header: { marginRight: -spacing.md, marginBottom: -spacing.sm },
+  title: { flex: 1 },
+});

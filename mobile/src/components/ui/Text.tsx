@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { typography, type ColorName } from '../../constants/theme';
+import { useTheme } from './useTheme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}: TextProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,8 @@
+import { createContext, use } from 'react';
+import { themes, type Theme } from '../../constants/theme';
+
+export const ThemeContext = createContext<Theme>(themes.light);
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}

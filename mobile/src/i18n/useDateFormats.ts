@@ -1,0 +1,8 @@
+import { useMemo } from 'react';
+import { createDateFormats, type DateFormats } from './createDateFormats';
+import { useLanguage } from './useLanguage';
+
+export function useDateFormats(): DateFormats {
+  const language = useLanguage();
+  return useMemo(() => createDateFormats(language), [language]);
+}

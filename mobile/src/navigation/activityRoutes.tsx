@@ -1,0 +1,7 @@
+import type { AreaRoutes } from './routes';
+
+export type ActivityParams = {
+  Receipt: { transactionId: string };
+};
+
+export const activityRoutes: AreaRoutes = {};

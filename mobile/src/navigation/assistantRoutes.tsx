@@ -1,0 +1,7 @@
+import type { AreaRoutes } from './routes';
+
+export type AssistantParams = {
+  Reminder: { itemId: string };
+};
+
+export const assistantRoutes: AreaRoutes = {};
