@@ -1,3 +1,5 @@
+export type * from './caseDetail';
 export * from './constants';
 export type * from './dispute';
+export * from './getDisputeKinds';
 export type * from './supportCase';

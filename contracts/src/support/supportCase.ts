@@ -46,12 +46,15 @@ export const caseSummarySchema = z.object({
   updatedAt: timestampSchema,
 });
 
-/** A case as agents see it. Wallet operations return disputeSchema, which has no notes or agents. */
+/** A case as agents see it. Wallet operations return a Dispute instead. */
 export const supportCaseSchema = caseSummarySchema.extend({
   history: z.array(caseEventSchema),
   notes: z.array(caseNoteSchema),
 });
 
+export const caseCursorSchema = caseSummarySchema.pick({ openedAt: true, id: true });
+
+export type CaseCursor = z.infer<typeof caseCursorSchema>;
 export type SupportCase = z.infer<typeof supportCaseSchema>;
 export type CaseSummary = z.infer<typeof caseSummarySchema>;
 export type CaseCategory = SupportCase['category'];

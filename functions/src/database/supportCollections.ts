@@ -1,4 +1,4 @@
-import type { SupportCase } from '@aljihu/contracts';
+import type { DisputeKind, DisputeStatus, SupportCase } from '@aljihu/contracts';
 import type { Firestore } from 'firebase-admin/firestore';
 import { getCollection, type Collection } from './getCollection';
 
@@ -9,6 +9,15 @@ export interface CaseDocument extends SupportCase {
   deviceId: string | null;
   /** The card that this dispute froze. */
   frozenCardId: string | null;
+}
+
+export interface DisputeDocument extends CaseDocument {
+  category: 'disputes';
+  kind: DisputeKind;
+  status: DisputeStatus;
+  history: (CaseDocument['history'][number] & { status: DisputeStatus })[];
+  userId: string;
+  transactionId: string;
 }
 
 interface SupportCollections {
