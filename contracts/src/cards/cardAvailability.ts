@@ -1,3 +1,4 @@
+import { LAGOS_UTC_OFFSET_MS } from '../time/lagosCalendar';
 import type { Card } from './card';
 
 export type CardUnavailableReason = 'issued' | 'expired' | 'frozen';
@@ -7,7 +8,8 @@ export function isCardExpired(
   card: Pick<Card, 'expiryMonth' | 'expiryYear'>,
   now: number,
 ): boolean {
-  return now >= Date.UTC(card.expiryYear, card.expiryMonth, 1, -1);
+  // Date.UTC counts months from 0, so expiryMonth selects the following month.
+  return now >= Date.UTC(card.expiryYear, card.expiryMonth) - LAGOS_UTC_OFFSET_MS;
 }
 
 /** Returns the reason why the card cannot be a payment's source, or null if it can. */

@@ -1,6 +1,6 @@
-import type { Card } from '@aljihu/contracts';
-import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
-import { getCollection } from './getCollection';
+import type { Card, VerificationFailureReason } from '@aljihu/contracts';
+import type { Firestore } from 'firebase-admin/firestore';
+import { getCollection, type Collection } from './getCollection';
 
 export interface CardDocument extends Card {
   userId: string;
@@ -16,12 +16,46 @@ export interface CardDocument extends Card {
   feeTransactionId: string | null;
 }
 
-export interface CardCollections {
-  cards: CollectionReference<CardDocument>;
+/** A funding card has the id of the form that tokenized it, so one form yields at most one card. */
+export interface CardFormDocument {
+  id: string;
+  userId: string;
+  partnerFormId: string;
+  /** addCard refuses a closed form that has no card yet. */
+  isClosed: boolean;
+  /** When cancelAbandonedCardForms next examines the form. Null once it needs no cancellation. */
+  cancelDueAt: number | null;
+  deleteAt: Date;
+}
+
+/** The document id is userId. */
+export interface VerificationDocument {
+  userId: string;
+  /** Set exactly while the User's kycStatus is `pending`. */
+  pendingReference: string | null;
+  submittedAt: number;
+  failureReason: VerificationFailureReason | null;
+  failedAttemptCount: number;
+}
+
+/** The document id is an HMAC of the partner's fingerprint of the BVN. */
+interface VerifiedIdentityDocument {
+  userId: string;
+  createdAt: number;
+}
+
+interface CardCollections {
+  cards: Collection<CardDocument>;
+  cardForms: Collection<CardFormDocument>;
+  verifications: Collection<VerificationDocument>;
+  verifiedIdentities: Collection<VerifiedIdentityDocument>;
 }
 
 export function createCardCollections(firestore: Firestore): CardCollections {
   return {
-    cards: getCollection<CardDocument>(firestore, 'cards'),
+    cards: getCollection(firestore, 'cards'),
+    cardForms: getCollection(firestore, 'cardForms'),
+    verifications: getCollection(firestore, 'verifications'),
+    verifiedIdentities: getCollection(firestore, 'verifiedIdentities'),
   };
 }

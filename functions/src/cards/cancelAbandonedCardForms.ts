@@ -1,0 +1,31 @@
+import type { CardFormDocument } from '../database/cardCollections';
+import type { Dependencies } from '../dependencies';
+import { closeCardForm } from './closeCardForm';
+
+const PAGE_SIZE = 20;
+
+async function cancelFormIfAbandoned(
+  dependencies: Dependencies,
+  form: CardFormDocument,
+): Promise<void> {
+  const card = await closeCardForm(dependencies, form);
+  if (card?.status === 'active') {
+    await dependencies.database.cardForms.doc(form.id).update({ cancelDueAt: null });
+  }
+}
+
+/** Cancels each expired form that yielded no card, as when the app was closed or the fee failed. */
+export async function cancelAbandonedCardForms(dependencies: Dependencies): Promise<void> {
+  const query = dependencies.database.cardForms
+    .where('cancelDueAt', '<=', dependencies.clock.now())
+    .orderBy('cancelDueAt')
+    .limit(PAGE_SIZE);
+
+  let page = await query.get();
+  while (!page.empty) {
+    await Promise.all(
+      page.docs.map((snapshot) => cancelFormIfAbandoned(dependencies, snapshot.data())),
+    );
+    page = await query.startAfter(page.docs.at(-1)).get();
+  }
+}

@@ -1,0 +1,18 @@
+import { createUser } from '@aljihu/dev/harness/builders/access';
+import { startTestBackend } from '@aljihu/dev/harness/startTestBackend';
+import { expect, test } from 'vitest';
+
+test('requires recovery set-up before the form opens', async () => {
+  const { client } = await createUser(await startTestBackend(), { recoveryMethod: 'none' });
+
+  await expect(client.createCardForm({})).rejects.toMatchObject({ code: 'recovery_required' });
+});
+
+test('refuses the 16th form in an hour', async () => {
+  const { client } = await createUser(await startTestBackend());
+  for (let index = 0; index < 15; index += 1) {
+    await client.createCardForm({});
+  }
+
+  await expect(client.createCardForm({})).rejects.toMatchObject({ code: 'rate_limited' });
+});
