@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNotificationPermission } from '../../queries/notificationPermission';
+import { Notice, PermissionNotice } from '../ui';
+
+/** Shows nothing once notifications are allowed. */
+export function NotificationPermissionNotice(): ReactNode {
+  const { t } = useTranslation();
+  const { status, requestPermission } = useNotificationPermission();
+
+  if (status === 'denied') {
+    return <PermissionNotice permission="notifications" />;
+  }
+  return (
+    status === 'undetermined' && (
+      <Notice
+        icon="notifications"
+        message={t('access.notifications.permissionMessage')}
+        action={{ label: t('access.notifications.allow'), onPress: requestPermission }}
+      />
+    )
+  );
+}

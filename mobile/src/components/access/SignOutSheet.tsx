@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSignOut } from '../../queries/signIn';
+import { ConfirmSheet } from '../ui';
+
+interface SignOutSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function SignOutSheet({ isOpen, onClose }: SignOutSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { mutate: signOut, error, isPending } = useSignOut();
+  return (
+    <ConfirmSheet
+      isOpen={isOpen}
+      title={t('access.signOut.title')}
+      message={t('access.signOut.message')}
+      confirmLabel={t('access.signOut.confirm')}
+      isDestructive
+      isLoading={isPending}
+      error={error}
+      onConfirm={signOut}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Column,
+  ListGroup,
+  ListRow,
+  Screen,
+  Section,
+  StatusMark,
+  Text,
+} from '../../components/ui';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function AccountLockedScreen({ navigation }: ScreenProps<'AccountLocked'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      title={t('access.lock.title')}
+      footer={<Button label={t('common.done')} onPress={() => navigation.popToTop()} />}
+    >
+      <Column align="center" gap="sm">
+        <StatusMark tone="success" icon="shield-checkmark" />
+        <Text variant="headline" align="center" accessibilityRole="header">
+          {t('access.locked.heading')}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {t('access.locked.message')}
+        </Text>
+      </Column>
+      <Section title={t('access.locked.nextSteps')}>
+        <ListGroup>
+          <ListRow icon="cellular" tone="info" title={t('access.locked.replaceSim')} />
+          <ListRow icon="key" tone="success" title={t('access.locked.recover')} />
+          <ListRow icon="card" tone="violet" title={t('access.locked.unfreeze')} />
+        </ListGroup>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ContactPicker } from '../../components/access/ContactPicker';
+import { Introduction } from '../../components/access/Introduction';
+import { usePhoneField } from '../../components/access/useParsedField';
+import { useSaveRecoveryMethod } from '../../components/access/useSaveRecoveryMethod';
+import { Button, ErrorNotice, PhoneField, Screen } from '../../components/ui';
+import { useProfile } from '../../queries/profile';
+
+export function ContactSetupScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { fieldProps, validateField } = usePhoneField({ ownPhone: useProfile().data?.phone });
+  const saving = useSaveRecoveryMethod();
+
+  function handleSave(): void {
+    const contactPhone = validateField();
+    if (contactPhone) {
+      saving.mutate({ method: 'contact', contactPhone });
+    }
+  }
+
+  return (
+    <Screen
+      title={t('access.methods.contact')}
+      footer={
+        <Button
+          label={t('access.contact.save')}
+          icon="finger-print"
+          requiresNetwork
+          isLoading={saving.isPending}
+          onPress={handleSave}
+        />
+      }
+    >
+      <Introduction heading={t('access.contact.heading')} message={t('access.contact.message')} />
+      <PhoneField
+        label={t('access.contact.phone')}
+        hint={t('access.contact.hint')}
+        autoComplete="off"
+        {...fieldProps}
+      />
+      <ErrorNotice error={saving.error} />
+      <ContactPicker onPick={fieldProps.onChangeText} />
+    </Screen>
+  );
+}
