@@ -3,6 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{contracts,functions,console,dev}/**/*.test.ts'],
+    exclude: ['**/node_modules/**', 'dev/fakes/**'],
     setupFiles: ['dev/environment/applyLoopbackEnvironment.ts'],
     // Each test has its own project and sandbox, so files can share loaded modules.
     isolate: false,

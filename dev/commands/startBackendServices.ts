@@ -1,4 +1,5 @@
-import { DAY_MS, MINUTE_MS } from '@aljihu/contracts';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@aljihu/contracts';
+import type { ScheduledJobName } from '@aljihu/functions/src/createFunctions';
 import { DEV_PORTS, LOOPBACK_HOST } from '../environment/addresses';
 import { startSandbox } from '../sandbox/startSandbox';
 import { getFunctionUrl } from './getFunctionUrl';
@@ -8,7 +9,7 @@ import { assertEmulatorsCanStart, startEmulators } from './startEmulators';
 
 const ALL_INTERFACES_HOST = '0.0.0.0';
 
-function scheduleJob(name: string, intervalMs: number): void {
+function scheduleJob(name: ScheduledJobName, intervalMs: number): void {
   setInterval(() => {
     fetch(`${getFunctionUrl('runScheduledJob')}?name=${name}`).catch((error: unknown) => {
       console.error(`Scheduled job ${name} failed: ${String(error)}`);
@@ -34,5 +35,6 @@ export async function startBackendServices(
   await startEmulators(processes, host);
 
   scheduleJob('pollOverdueTransactions', MINUTE_MS);
+  scheduleJob('cancelAbandonedCardForms', HOUR_MS);
   scheduleJob('reconcileLedger', DAY_MS);
 }

@@ -14,4 +14,6 @@ export const LOOPBACK_ENVIRONMENT = {
   NO_UPDATE_NOTIFIER: '1',
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
+  // Without this, `expo start` downloads React Native DevTools and advertises itself over Bonjour.
+  EXPO_UNSTABLE_HEADLESS: '1',
 };

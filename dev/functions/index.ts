@@ -1,6 +1,6 @@
 import { FUNCTIONS_REGION } from '@aljihu/contracts';
 import { formatError } from '@aljihu/functions/src/api/formatError';
-import { createFunctions } from '@aljihu/functions/src/createFunctions';
+import { createFunctions, type ScheduledJobName } from '@aljihu/functions/src/createFunctions';
 import type { Dependencies } from '@aljihu/functions/src/dependencies';
 import { pollTransaction } from '@aljihu/functions/src/payments/pollTransaction';
 import { onRequest } from 'firebase-functions/https';
@@ -47,11 +47,9 @@ export const { handleAuthCall, handleWalletCall, handleSupportCall, handlePartne
 export const runScheduledJob = onRequest(
   { region: FUNCTIONS_REGION },
   async (request, response) => {
-    const job =
-      request.query.name === 'reconcileLedger'
-        ? functions.reconcileLedger
-        : functions.pollOverdueTransactions;
-    await job.run({ scheduleTime: new Date().toISOString() });
+    await functions[request.query.name as ScheduledJobName].run({
+      scheduleTime: new Date().toISOString(),
+    });
     response.end();
   },
 );

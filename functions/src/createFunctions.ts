@@ -4,6 +4,7 @@ import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler'
 import { onTaskDispatched } from 'firebase-functions/tasks';
 import { dispatchPartnerRequest } from './api/dispatchPartnerRequest';
 import { handleCallableRequest } from './api/handleCallableRequest';
+import { cancelAbandonedCardForms } from './cards/cancelAbandonedCardForms';
 import type { Dependencies } from './dependencies';
 import { reconcileLedger } from './ledger/reconcileLedger';
 import { memoizeResult } from './memoizeResult';
@@ -11,11 +12,14 @@ import { pollOverdueTransactions } from './payments/pollOverdueTransactions';
 import { pollTransaction } from './payments/pollTransaction';
 import type { PollTask } from './tasks/createCloudTasksScheduler';
 
+export type ScheduledJobName =
+  'pollOverdueTransactions' | 'reconcileLedger' | 'cancelAbandonedCardForms';
+
 type DeployedFunctions = Record<
   CallableName | 'handlePartnerRequest' | 'pollTransaction',
   HttpsFunction
 > &
-  Record<'pollOverdueTransactions' | 'reconcileLedger', ScheduleFunction>;
+  Record<ScheduledJobName, ScheduleFunction>;
 
 /**
  * Declares the deployed functions. createDependencies runs once, on an instance's first request,
@@ -59,6 +63,13 @@ export function createFunctions(
     pollOverdueTransactions: onSchedule({ ...options, schedule: '* * * * *' }, async () => {
       await pollOverdueTransactions(getDependencies());
     }),
+
+    cancelAbandonedCardForms: onSchedule(
+      { ...options, schedule: '0 * * * *', timeoutSeconds: 540 },
+      async () => {
+        await cancelAbandonedCardForms(getDependencies());
+      },
+    ),
 
     reconcileLedger: onSchedule(
       {
