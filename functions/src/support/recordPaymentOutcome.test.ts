@@ -1,0 +1,100 @@
+import { createUserWithCard } from '@aljihu/dev/harness/builders/cards';
+import { buyPower, fetchBalances, sendTransfer } from '@aljihu/dev/harness/builders/payments';
+import {
+  createAgent,
+  findCase,
+  skipToNextPoll,
+  STUCK_PAYMENT_AGE_MS,
+} from '@aljihu/dev/harness/builders/support';
+import { createMeterNumber } from '@aljihu/dev/sandbox/testData';
+import { expect, test } from 'vitest';
+import { startWithAgent, startWithDispute, startWithStuckTransfer } from './testing/caseBuilders';
+
+const note = 'Partner ticket 4471.';
+
+async function buildOutcomeInput(agent, caseId, fields) {
+  const { reference, amountKobo } = (await agent.client.getCase({ caseId })).blockedStep;
+  return { caseId, reference, amountKobo, note, ...fields };
+}
+
+async function recordOutcome(agent, caseId, fields) {
+  return agent.client.recordPaymentOutcome(await buildOutcomeInput(agent, caseId, fields));
+}
+
+test('a confirmed success completes the payment and resolves the case', async () => {
+  const { agent, caseId } = await startWithStuckTransfer();
+
+  expect(await recordOutcome(agent, caseId, { outcome: 'success' })).toMatchObject({
+    supportCase: { status: 'resolved_outcome_success', notes: [{ text: note }] },
+    transaction: { status: 'success' },
+    blockedStep: null,
+  });
+});
+
+test('a failure that two agents confirm at once returns the total to the Rail once', async () => {
+  const { backend, agent, user, caseId } = await startWithStuckTransfer();
+  const agents = [agent, await createAgent(backend)];
+  const input = await buildOutcomeInput(agent, caseId, { outcome: 'failed' });
+
+  await Promise.allSettled(agents.map(({ client }) => client.recordPaymentOutcome(input)));
+
+  expect((await fetchBalances(user)).railKobo).toBe(200_000);
+});
+
+test('a difference in the confirmed amount is posted to suspense', async () => {
+  const { backend, agent, caseId } = await startWithStuckTransfer();
+
+  await recordOutcome(agent, caseId, { outcome: 'success', amountKobo: 190_000 });
+
+  const entries = await backend.database.ledgerEntries.get();
+  const postings = entries.docs.flatMap((entry) => entry.data().postings);
+  expect(postings.filter(({ account }) => account === 'suspense')).toMatchObject([
+    { amountKobo: 10_000 },
+  ]);
+});
+
+test('confirming a charge of another amount lets the transfer continue', async () => {
+  const { backend, agent } = await startWithAgent();
+  const user = await createUserWithCard(backend);
+  await backend.sandbox.injectFault({ call: 'charge', effect: 'wrong_amount' });
+  const supportCase = await findCase(agent, (await sendTransfer(user)).reference);
+
+  const { transaction } = await recordOutcome(agent, supportCase.id, { outcome: 'success' });
+
+  expect(transaction.status).toBe('success');
+  expect(await backend.sandbox.listDeliveries()).toHaveLength(1);
+});
+
+test('a token that never arrived is recorded on the receipt', async () => {
+  const { backend, agent } = await startWithAgent();
+  const user = await createUserWithCard(backend);
+  const { reference } = await buyPower(user, { customerId: createMeterNumber('lateToken') });
+  await backend.sandbox.injectFault({ call: 'getOperation', effect: 'server_error' });
+  await skipToNextPoll(backend, STUCK_PAYMENT_AGE_MS);
+  const supportCase = await findCase(agent, reference);
+  const token = '12345678901234567890';
+
+  const { transaction } = await recordOutcome(agent, supportCase.id, { outcome: 'success', token });
+
+  expect(transaction).toMatchObject({ token, isTokenPending: false });
+});
+
+test('an outcome is refused once the partner has settled the step', async () => {
+  const { backend, agent, transaction, caseId } = await startWithStuckTransfer();
+  const input = await buildOutcomeInput(agent, caseId, { outcome: 'failed' });
+  await backend.sandbox.settleOperation(transaction.target);
+  await backend.deliverWebhooks();
+
+  await expect(agent.client.recordPaymentOutcome(input)).rejects.toMatchObject({
+    code: 'transaction_not_pending',
+  });
+});
+
+test('an outcome cannot be recorded on a dispute', async () => {
+  const { agent, caseId } = await startWithDispute();
+  const input = { caseId, reference: 'any', outcome: 'failed', amountKobo: 200_000, note } as const;
+
+  await expect(agent.client.recordPaymentOutcome(input)).rejects.toMatchObject({
+    code: 'case_action_unavailable',
+  });
+});
