@@ -5,7 +5,8 @@ import type { MoneyOperation, PartnerRecord } from '../partner/PaymentsPartner';
 import { advanceTransaction } from '../payments/advanceTransaction';
 import { findTransactionByReference } from '../payments/findTransactionByReference';
 import { convertAuthorization } from '../payments/partnerRequests';
-import { getStepByReference, hasExpectedAmount } from '../payments/steps';
+import { getStepByReference } from '../payments/steps';
+import { findContradiction } from '../payments/transitions/findContradiction';
 import { reportDifference } from './reportDifference';
 
 // A difference that the partner's query still does not confirm after this time gets a case.
@@ -22,14 +23,9 @@ function describeRecord({ kind, reference, status, amountKobo, currency }: Partn
 /** Returns true when step agrees with record, or has the support case for their difference. */
 function isReconciled(step: Step, record: PartnerRecord): boolean {
   const status = getRecordStatus(record);
-  if (step.status === 'failed' && status === 'succeeded') {
-    return step.caseKinds.includes('success_after_failure');
-  }
-  if (!hasExpectedAmount(step, record)) {
-    return step.caseKinds.includes('amount_mismatch');
-  }
-  if (step.status === 'succeeded' && status === 'failed') {
-    return step.caseKinds.includes('reconciliation_difference');
+  const caseKind = findContradiction(step, { ...record, status });
+  if (caseKind !== null) {
+    return step.caseKinds.includes(caseKind);
   }
   // A pending record is listed again when it becomes final, and a reversed one has moved nothing.
   const hasMovedNothing = step.status === 'failed' && status === 'reversed';

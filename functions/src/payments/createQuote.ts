@@ -65,7 +65,7 @@ export async function createQuote(
   };
 
   const reference = database.quotes.doc();
-  const expiresAt = payer.now + QUOTE_LIFETIME_MS;
+  const expiresAt = Math.min(payer.now + QUOTE_LIFETIME_MS, resolved.payableUntil ?? Infinity);
   const [duplicate] = await Promise.all([
     findDuplicatePayment(context, payment),
     reference.create({

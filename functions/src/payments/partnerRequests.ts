@@ -8,7 +8,6 @@ import type {
   MoneyRequest,
   PaymentsPartner,
 } from '../partner/PaymentsPartner';
-import { CURRENCY } from './currency';
 import type { StepReport } from './transitions/applyStepReport';
 
 export function convertAuthorization({
@@ -28,16 +27,10 @@ export function convertAuthorization({
   }
 }
 
-/** A hold is never resent, so one that the partner does not know is released. */
-async function queryHold(
-  partner: PaymentsPartner,
-  { reference, amountKobo }: StepRequest,
-): Promise<MoneyQueryResult> {
+async function queryHold(partner: PaymentsPartner, reference: string): Promise<MoneyQueryResult> {
   try {
     const authorization = await partner.issuedCards.getAuthorization(reference);
-    return convertAuthorization(
-      authorization ?? { status: 'released', amountKobo, currency: CURRENCY },
-    );
+    return authorization ? convertAuthorization(authorization) : { status: 'not_found' };
   } catch (error) {
     if (error instanceof PartnerUnavailableError) {
       return { status: 'unknown', retryAfterMs: error.retryAfterMs };
@@ -53,7 +46,7 @@ export async function queryStep(
   const { kind, reference } = request;
   const requestedAt = clock.now();
   const result = await (kind === 'card_authorization'
-    ? queryHold(partner, request)
+    ? queryHold(partner, reference)
     : partner.money.getOperation({ kind, reference }));
   return { reference, result, requestedAt };
 }

@@ -1,5 +1,4 @@
 import type { Step, StepName, TransactionDocument } from '../database/paymentCollections';
-import { CURRENCY } from './currency';
 
 export function findStep(transaction: TransactionDocument, name: StepName): Step | undefined {
   return transaction.steps.find((step) => step.name === name);
@@ -22,14 +21,4 @@ export function getCurrentStep(transaction: TransactionDocument): Step | undefin
 
 export function isHold(step: Step): boolean {
   return step.request.kind === 'card_authorization';
-}
-
-/** A pending hold can settle at any amount. Every other step has one expected amount. */
-export function hasExpectedAmount(
-  step: Step,
-  { amountKobo, currency }: { amountKobo: number; currency: string },
-): boolean {
-  const expectedKobo = step.settledAmountKobo ?? step.request.amountKobo;
-  const isAmountOpen = isHold(step) && step.status === 'pending';
-  return currency === CURRENCY && (isAmountOpen || amountKobo === expectedKobo);
 }

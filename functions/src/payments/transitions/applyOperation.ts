@@ -1,9 +1,9 @@
 import type { Step } from '../../database/paymentCollections';
 import type { MoneyOperation } from '../../partner/PaymentsPartner';
 import { CURRENCY } from '../currency';
-import { hasExpectedAmount } from '../steps';
 import { completeStep, recordPowerDelivery } from './completeStep';
 import { failStep } from './failStep';
+import { findContradiction } from './findContradiction';
 import { reverseStep } from './reverseStep';
 import { addEvent, addSupportCase, type TransactionChange } from './TransactionChange';
 
@@ -45,20 +45,16 @@ function applyToPendingStep(
   }
 }
 
-/** A `pending` operation changes nothing here: its query began before the success. */
 function applyToSucceededStep(
   change: TransactionChange,
   step: Step,
   operation: MoneyOperation,
 ): void {
+  const { isTokenPending } = change.transaction;
   if (operation.status === 'reversed') {
     reverseStep(change, step);
-  } else if (operation.status === 'failed') {
-    addSupportCase(change, step, 'reconciliation_difference', 'has status failed after succeeded');
-  } else if (operation.status === 'succeeded' && operation.power?.token) {
-    if (change.transaction.isTokenPending) {
-      recordPowerDelivery(change, operation.power);
-    }
+  } else if (operation.status === 'succeeded' && isTokenPending && operation.power?.token) {
+    recordPowerDelivery(change, operation.power);
   }
 }
 
@@ -81,15 +77,14 @@ export function applyOperation(
   step: Step,
   operation: MoneyOperation,
 ): void {
-  if (step.status === 'failed' && operation.status === 'succeeded') {
-    addSupportCase(change, step, 'success_after_failure', 'has status succeeded after failed');
-  } else if (hasExpectedAmount(step, operation)) {
+  const caseKind = findContradiction(step, operation);
+  if (caseKind === null) {
     applyVerifiedOperation(change, step, operation);
   } else {
     const { status, amountKobo, currency } = operation;
-    const actual = `status ${status}, amountKobo ${amountKobo} and currency ${currency}`;
-    const expected = `amountKobo ${step.request.amountKobo} and currency ${CURRENCY}`;
-    addSupportCase(change, step, 'amount_mismatch', `has ${actual}, expected ${expected}`);
+    const reported = `status ${status}, amountKobo ${amountKobo} and currency ${currency}`;
+    const stored = `status ${step.status}, amountKobo ${step.request.amountKobo} and ${CURRENCY}`;
+    addSupportCase(change, step, caseKind, `has ${reported}, and our step has ${stored}`);
   }
   step.isAcknowledged = true;
 }

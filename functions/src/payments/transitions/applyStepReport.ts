@@ -1,7 +1,7 @@
 import { MINUTE_MS, POLL_INTERVAL_MS } from '@aljihu/contracts';
 import type { Step } from '../../database/paymentCollections';
 import type { MoneyQueryResult, MoneySendResult } from '../../partner/PaymentsPartner';
-import { getStepByReference } from '../steps';
+import { getStepByReference, isHold } from '../steps';
 import { applyOperation } from './applyOperation';
 import { failStep } from './failStep';
 import { updatePollSchedule } from './pollSchedule';
@@ -28,7 +28,8 @@ function applyNotFound(
   const isResendDue =
     change.now - step.startedAt < RESEND_WINDOW_MS &&
     change.now - step.lastSentAt >= POLL_INTERVAL_MS;
-  if (requestedAt - step.startedAt >= NOT_FOUND_TIMEOUT_MS) {
+  // A hold is never resent, so one that the partner does not know is released at once.
+  if (isHold(step) || requestedAt - step.startedAt >= NOT_FOUND_TIMEOUT_MS) {
     failStep(change, step, 'processing_failed');
   } else if (isResendDue && !(step.name === 'funding' && isCardFrozen)) {
     claimSend(change, step);

@@ -6,4 +6,6 @@ export interface ResolvedPayment {
   payment: Payment;
   /** Null when the fulfillment is a Rail credit. */
   fulfillmentRequest: MoneyRequest | null;
+  /** The time after which the payee accepts no payment, if there is one. */
+  payableUntil?: number;
 }

@@ -53,5 +53,6 @@ export async function resolveCheckout(
       amountKobo,
     }),
     fulfillmentRequest: { kind: 'checkout_payment', reference, amountKobo, checkoutId },
+    payableUntil: checkout.expiresAt,
   };
 }
