@@ -1,0 +1,78 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { dirname } from 'node:path';
+import type { Language } from '@aljihu/contracts';
+import type { CDPSession, Page, ViewportSize } from '@playwright/test';
+import { listClippedTexts } from './listClippedTexts';
+import type { ScreenshotOptions } from './parseOptions';
+import type { CaptureOptions } from './Scenario';
+
+interface Variant {
+  language: Language;
+  theme: 'light' | 'dark';
+  viewport: ViewportSize;
+}
+
+export const DEFAULT_VARIANT: Variant = {
+  language: 'en',
+  theme: 'light',
+  viewport: { width: 390, height: 844 },
+};
+const SMALL_PHONE = { maxWidth: 360, height: 640 };
+const MAX_LAYOUT_FRAME_COUNT = 30;
+
+function listVariants(options: ScreenshotOptions & CaptureOptions): Variant[] {
+  return options.widths.flatMap((width) => {
+    const phone = width <= SMALL_PHONE.maxWidth ? SMALL_PHONE : DEFAULT_VARIANT.viewport;
+    const viewport = { width, height: options.height ?? phone.height };
+    return options.themes.flatMap((theme) =>
+      options.languages.map((language) => ({ language, theme, viewport })),
+    );
+  });
+}
+
+/** Runs in the browser. Lists and sheets measure themselves over several frames. */
+async function waitForStableLayout(maxFrameCount: number): Promise<void> {
+  let stableFrameCount = 0;
+  const observer = new MutationObserver(() => {
+    stableFrameCount = 0;
+  });
+  observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+  for (let index = 0; index < maxFrameCount && stableFrameCount < 3; index += 1) {
+    await new Promise(requestAnimationFrame);
+    stableFrameCount += 1;
+  }
+  observer.disconnect();
+}
+
+async function applyVariant(page: Page, { language, theme, viewport }: Variant): Promise<void> {
+  await Promise.all([page.setViewportSize(viewport), page.emulateMedia({ colorScheme: theme })]);
+  await page.evaluate(async (code) => {
+    // Chromium drops the colour scheme's change event if a render reads the scheme before a frame.
+    await new Promise(requestAnimationFrame);
+    await window.previewAutomation.changeLanguage(code);
+  }, language);
+  await page.evaluate(waitForStableLayout, MAX_LAYOUT_FRAME_COUNT);
+}
+
+/** Writes `<pathPrefix>.<language>.<theme>.<width>.png`. Returns each image's clipped texts. */
+export async function captureVariants(
+  { page, devtools }: { page: Page; devtools: CDPSession },
+  pathPrefix: string,
+  options: ScreenshotOptions & CaptureOptions,
+): Promise<{ path: string; clippedTexts: string[] }[]> {
+  await mkdir(dirname(pathPrefix), { recursive: true });
+  const images = [];
+  for (const variant of listVariants(options)) {
+    await applyVariant(page, variant);
+    const path = `${pathPrefix}.${variant.language}.${variant.theme}.${variant.viewport.width}.png`;
+    // Unlike page.screenshot, the DevTools command offers a fast PNG encoder.
+    const [{ data }, clippedTexts] = await Promise.all([
+      devtools.send('Page.captureScreenshot', { optimizeForSpeed: true }),
+      page.evaluate(listClippedTexts),
+    ]);
+    await writeFile(path, data, 'base64');
+    images.push({ path, clippedTexts });
+  }
+  await applyVariant(page, DEFAULT_VARIANT);
+  return images;
+}
