@@ -1,4 +1,5 @@
 export const ONE_TIME_CODE_LENGTH = 6;
+export const CODE_RESEND_INTERVAL_SECONDS = 30;
 export const RECOVERY_PHRASE_WORD_COUNT = 12;
 export const MAX_USER_NAME_LENGTH = 60;
 export const MAX_DEVICE_NAME_LENGTH = 60;

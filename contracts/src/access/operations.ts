@@ -29,14 +29,12 @@ const codeSchema = z.string().length(ONE_TIME_CODE_LENGTH).regex(/^\d+$/);
 const phraseSchema = z.string().regex(/^[a-z]{3,8}( [a-z]{3,8}){11}$/);
 const deviceIdSchema = z.object({ deviceId: idSchema });
 const deviceListSchema = z.object({ devices: z.array(deviceSchema) });
-/** A duration, because the phone's clock may differ from the server's. */
-const codeDeliverySchema = z.object({ resendAfterSeconds: z.int() });
 
 export const authOperations = {
   requestSignInCode: defineOperation({
     kind: 'signed',
     input: z.object({ phone: phoneNumberSchema, language: languageSchema }),
-    output: codeDeliverySchema,
+    output: emptySchema,
   }),
   verifySignInCode: defineOperation({
     kind: 'signed',
@@ -50,7 +48,7 @@ export const authOperations = {
     output: z.discriminatedUnion('status', [trustedSignInSchema, pendingSignInSchema]),
   }),
   getApprovalStatus: defineOperation({
-    kind: 'signed',
+    kind: 'signedIdempotent',
     input: deviceIdSchema,
     output: signInStateSchema,
   }),
@@ -69,7 +67,7 @@ export const authOperations = {
   requestRecoveryCode: defineOperation({
     kind: 'signed',
     input: deviceIdSchema,
-    output: codeDeliverySchema.extend({ contactLast4: z.string() }),
+    output: z.object({ contactLast4: z.string() }),
   }),
   recoverWithContact: defineOperation({
     kind: 'signed',
@@ -84,7 +82,7 @@ export const authOperations = {
   requestAccountLockCode: defineOperation({
     kind: 'signed',
     input: z.object({ phone: phoneNumberSchema, contactPhone: phoneNumberSchema }),
-    output: codeDeliverySchema,
+    output: emptySchema,
   }),
   lockAccountWithContact: defineOperation({
     kind: 'signed',

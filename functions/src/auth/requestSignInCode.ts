@@ -5,7 +5,7 @@ import { deriveDeviceId } from '../devices/deriveDeviceId';
 import { assertDeviceNotRevoked } from '../devices/deviceRules';
 import { translateMessage } from '../i18n/translateMessage';
 import { issueOneTimeCode } from './oneTimeCodes';
-import { consumeSmsQuota, RESEND_INTERVAL_SECONDS } from './smsQuota';
+import { consumeSmsQuota } from './smsQuota';
 
 export async function requestSignInCode(
   context: AuthContext,
@@ -29,5 +29,5 @@ export async function requestSignInCode(
     phoneNumber: phone,
     text: translateMessage(language, 'access.signInCodeSms', { code }),
   });
-  return { resendAfterSeconds: RESEND_INTERVAL_SECONDS };
+  return {};
 }

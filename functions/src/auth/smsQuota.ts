@@ -1,15 +1,13 @@
-import { DAY_MS, HOUR_MS, SECOND_MS } from '@aljihu/contracts';
+import { CODE_RESEND_INTERVAL_SECONDS, DAY_MS, HOUR_MS, SECOND_MS } from '@aljihu/contracts';
 import { consumeRateLimit, type RateLimit } from '../api/consumeRateLimit';
 import type { AuthContext } from '../api/context';
 import { computeHmac } from './hashes';
-
-export const RESEND_INTERVAL_SECONDS = 30;
 
 // Carriers put thousands of subscribers behind one address.
 const IP_ADDRESS_LIMIT: RateLimit = { name: 'smsPerIp', maxRequestCount: 2000, windowMs: HOUR_MS };
 
 const SUBJECT_LIMITS: RateLimit[] = [
-  { name: 'smsResend', maxRequestCount: 1, windowMs: RESEND_INTERVAL_SECONDS * SECOND_MS },
+  { name: 'smsResend', maxRequestCount: 1, windowMs: CODE_RESEND_INTERVAL_SECONDS * SECOND_MS },
   { name: 'smsPerHour', maxRequestCount: 5, windowMs: HOUR_MS },
   { name: 'smsPerDay', maxRequestCount: 10, windowMs: DAY_MS },
 ];

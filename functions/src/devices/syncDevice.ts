@@ -14,7 +14,7 @@ export async function syncDevice(
   const { pushToken = device.pushToken } = input;
   const batch = database.firestore.batch();
 
-  // After an offline sign-out, the previous account on this phone still holds the token.
+  // A session that ended without signOut, as in a reinstall, left the token on its Device.
   if (pushToken && pushToken.value !== device.pushToken?.value) {
     const holders = await database.devices.where('pushToken.value', '==', pushToken.value).get();
     for (const holder of holders.docs) {

@@ -1,6 +1,6 @@
 import type { OperationInput, OperationOutput } from '@aljihu/contracts';
 import type { AuthContext } from '../api/context';
-import { consumeSmsQuota, RESEND_INTERVAL_SECONDS } from '../auth/smsQuota';
+import { consumeSmsQuota } from '../auth/smsQuota';
 import { sendContactCode } from './contactCodes';
 import { findRecoveryCredentialByPhone } from './recoveryCredentials';
 
@@ -18,5 +18,5 @@ export async function requestAccountLockCode(
   if (credential?.method === 'contact' && credential.contactPhone === contactPhone) {
     await sendContactCode(context, 'accountLock', credential);
   }
-  return { resendAfterSeconds: RESEND_INTERVAL_SECONDS };
+  return {};
 }

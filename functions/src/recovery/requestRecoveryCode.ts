@@ -1,6 +1,6 @@
 import { ApiError, type OperationInput, type OperationOutput } from '@aljihu/contracts';
 import type { AuthContext } from '../api/context';
-import { consumeSmsQuota, RESEND_INTERVAL_SECONDS } from '../auth/smsQuota';
+import { consumeSmsQuota } from '../auth/smsQuota';
 import { loadPendingCallingDevice } from '../devices/loadCallingDevice';
 import { sendContactCode } from './contactCodes';
 import { loadRecoveryCredential } from './recoveryCredentials';
@@ -17,8 +17,5 @@ export async function requestRecoveryCode(
 
   await consumeSmsQuota(context, `recovery:${userId}`);
   await sendContactCode(context, 'recovery', credential);
-  return {
-    resendAfterSeconds: RESEND_INTERVAL_SECONDS,
-    contactLast4: credential.contactPhone.slice(-4),
-  };
+  return { contactLast4: credential.contactPhone.slice(-4) };
 }
