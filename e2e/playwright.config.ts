@@ -1,0 +1,39 @@
+import { CONSOLE_URL, DEV_PORTS, PREVIEW_URL } from '@aljihu/dev/environment/addresses';
+import { ROOT_DIRECTORY } from '@aljihu/dev/environment/directories';
+import { getChromiumOptions } from '@aljihu/dev/environment/getChromiumOptions';
+import { LOOPBACK_ENVIRONMENT } from '@aljihu/dev/environment/loopbackEnvironment';
+import { defineConfig } from '@playwright/test';
+
+const serverOptions = {
+  cwd: ROOT_DIRECTORY,
+  env: LOOPBACK_ENVIRONMENT,
+  reuseExistingServer: true,
+  timeout: 120_000,
+};
+
+// The emulators and the sandbox must be running. `npm run test:browser` starts them.
+export default defineConfig({
+  testDir: 'browser',
+  forbidOnly: true,
+  workers: 1,
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    launchOptions: getChromiumOptions(),
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'console', testDir: 'browser/console', use: { baseURL: CONSOLE_URL } },
+    { name: 'preview', testIgnore: '**/browser/console/**', use: { baseURL: PREVIEW_URL } },
+  ],
+  webServer: [
+    { ...serverOptions, command: 'npx vite --config dev/console/vite.config.ts', url: CONSOLE_URL },
+    {
+      ...serverOptions,
+      command: `npx expo start dev/preview --localhost --port=${DEV_PORTS.preview}`,
+      url: `${PREVIEW_URL}/status`,
+    },
+  ],
+});
