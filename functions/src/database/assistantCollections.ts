@@ -1,20 +1,19 @@
+import type { AssistantItem } from '@aljihu/contracts';
 import type { Firestore } from 'firebase-admin/firestore';
 import { getCollection, type Collection } from './getCollection';
 
-export interface AssistantItemDocument {
-  id: string;
+export type AssistantItemDocument = AssistantItem & {
   userId: string;
-  kind: 'memory' | 'watch' | 'needs_confirm' | 'action_done';
-  expiresAt: number;
-  transactionId: string | null;
-  completedAt: number | null;
+  /** The memories and the reminder that the item was made from. Forgetting one deletes the item. */
+  sourceItemIds: string[];
+  /** Null for memories and recurring reminders, which stay until they are forgotten. */
   deleteAt: Date | null;
-}
+};
 
-export interface AssistantCollections {
+interface AssistantCollections {
   assistantItems: Collection<AssistantItemDocument>;
 }
 
 export function createAssistantCollections(firestore: Firestore): AssistantCollections {
-  return { assistantItems: getCollection<AssistantItemDocument>(firestore, 'assistantItems') };
+  return { assistantItems: getCollection(firestore, 'assistantItems') };
 }

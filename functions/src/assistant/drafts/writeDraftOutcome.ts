@@ -1,8 +1,6 @@
-import { DAY_MS } from '@aljihu/contracts';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Database } from '../../database/createDatabase';
-
-const RETENTION_MS = 90 * DAY_MS;
+import { CONFIRMED_DRAFT_RETENTION_MS } from '../items/retention';
 
 interface DraftOutcome {
   draftId: string;
@@ -31,7 +29,7 @@ export function writeDraftOutcome(
       kind: isDone ? 'action_done' : 'needs_confirm',
       transactionId: isDone || status === 'pending' ? transactionId : null,
       completedAt: isDone ? now : null,
-      deleteAt: new Date(now + RETENTION_MS),
+      deleteAt: new Date(now + CONFIRMED_DRAFT_RETENTION_MS),
     },
     { merge: true },
   );

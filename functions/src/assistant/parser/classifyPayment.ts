@@ -1,4 +1,4 @@
-import type { AssistantPaymentType } from '@aljihu/contracts';
+import { ASSISTANT_PAYMENT_TYPES, type AssistantPaymentType } from '@aljihu/contracts';
 import type { Entities } from './extractEntities';
 import { findImpliedProduct, findNamedProduct } from './findProduct';
 import type { Message } from './normalizeMessage';
@@ -14,6 +14,10 @@ import { MONEY_NOUNS, PAYMENT_VERBS, PRODUCT_NOUNS } from './tagGroups';
 
 /** `bill` is a bill whose kind is unstated or unsupported. */
 export type PaymentIntent = AssistantPaymentType | 'bill';
+
+export function isPaymentIntent(intent: string): intent is PaymentIntent {
+  return intent === 'bill' || ASSISTANT_PAYMENT_TYPES.some((type) => type === intent);
+}
 
 function hasRecipient({ name }: Entities): boolean {
   return name?.marker === 'to' || name?.marker === 'verb';

@@ -18,6 +18,7 @@ export interface Amount {
 const KOBO_PER_NAIRA = 100;
 // A smaller number with no currency is usually a count: "2 days", "last 5", "flat 12".
 const MIN_UNMARKED_KOBO = 50 * KOBO_PER_NAIRA;
+const MAX_AMOUNT_KOBO = 10_000_000_000 * KOBO_PER_NAIRA;
 const SUFFIXES = ['k', 'm', 'thousand', 'million'];
 const COUNTED_NOUNS: Tag[] = [
   'minuteUnit',
@@ -154,9 +155,8 @@ export function extractAmount(message: Message): Amount {
   }
 
   const [amountKobo, ...otherAmounts] = new Set(mentions.map((mention) => mention.amountKobo));
+  const isInRange = amountKobo !== undefined && amountKobo > 0 && amountKobo <= MAX_AMOUNT_KOBO;
   const isCertain =
-    otherAmounts.length === 0 &&
-    amountKobo !== 0 &&
-    !hasTag(message, 'foreignCurrency', 'arithmetic');
+    otherAmounts.length === 0 && isInRange && !hasTag(message, 'foreignCurrency', 'arithmetic');
   return { mentions, amountKobo: isCertain ? amountKobo : undefined };
 }

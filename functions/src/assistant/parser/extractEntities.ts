@@ -5,7 +5,7 @@ import { extractName, type Name } from './extractName';
 import { extractSchedule, type Schedule } from './extractSchedule';
 import { maskSpans } from './maskSpans';
 import type { Message, Span } from './normalizeMessage';
-import { findPhrases, getTextAt, hasTag, hasTagAt } from './phraseQueries';
+import { findPhrases, getTextAt, hasTagAt } from './phraseQueries';
 
 export interface Entities {
   /** The distinct phone, account, meter and smartcard numbers, as digits. */
@@ -17,15 +17,12 @@ export interface Entities {
   name: Name | undefined;
   bankSlug: string | undefined;
   dataMegabytes: number | undefined;
-  cardLast4: string | undefined;
 }
 
+/** Finds the digits in "the card ending 4081", which are not an amount. */
 function findCardEnding(message: Message): Span | undefined {
   const startIndex = message.tokens.findIndex(
-    ({ text }, index) =>
-      /^\d{4}$/.test(text) &&
-      (hasTagAt(message, index - 1, 'cardEnding') ||
-        (hasTagAt(message, index - 1, 'card') && hasTag(message, 'freeze'))),
+    ({ text }, index) => /^\d{4}$/.test(text) && hasTagAt(message, index - 1, 'cardEnding'),
   );
   return startIndex === -1 ? undefined : { startIndex, endIndex: startIndex + 1 };
 }
@@ -76,6 +73,5 @@ export function extractEntities(message: Message): Entities {
     name,
     bankSlug: findBankSlug(message),
     dataMegabytes: dataSize?.megabytes,
-    cardLast4: cardEnding && getTextAt(message, cardEnding.startIndex),
   };
 }

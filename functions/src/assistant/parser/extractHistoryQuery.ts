@@ -9,14 +9,14 @@ import type { Message } from './normalizeMessage';
 import { findPhrases, hasTag } from './phraseQueries';
 
 export interface HistoryQuery {
-  topic: 'token' | 'spending' | 'status' | 'list';
-  paymentType?: AssistantPaymentType;
+  historyTopic: 'token' | 'spending' | 'status' | 'list';
+  historyType?: AssistantPaymentType;
   period?: SpendingPeriod;
   /** January is 0. */
   monthIndex?: number;
 }
 
-function getTopic(message: Message): HistoryQuery['topic'] {
+function getTopic(message: Message): HistoryQuery['historyTopic'] {
   if (hasTag(message, 'howMuch', 'spending')) {
     return 'spending';
   }
@@ -30,8 +30,8 @@ export function extractHistoryQuery(message: Message, entities: Entities): Histo
   const [month] = findPhrases(message, 'month').filter(({ startIndex }) => startIndex > 1);
   const isTransfer = hasTag(message, 'transfer', 'send', 'pastTransfer');
   return {
-    topic: getTopic(message),
-    paymentType: findNamedProduct(message, entities) ?? (isTransfer ? 'transfer' : undefined),
+    historyTopic: getTopic(message),
+    historyType: findNamedProduct(message, entities) ?? (isTransfer ? 'transfer' : undefined),
     period: SPENDING_PERIODS.find((period) => hasTag(message, period)),
     monthIndex: month && Number(month.value),
   };

@@ -1,6 +1,7 @@
+import { MAX_PAYEE_NAME_LENGTH } from '@aljihu/contracts';
 import { getLexicon, type Tag } from './lexicon';
 import type { Message, Span } from './normalizeMessage';
-import { getTextAt, hasTagAt } from './phraseQueries';
+import { findPhrases, getTextAt, hasTag, hasTagAt, listFollowingIndexes } from './phraseQueries';
 
 /** What introduces a name, from the strongest evidence to the weakest. */
 const MARKERS = ['as', 'to', 'verb', 'possessive', 'for', 'none'] as const;
@@ -14,8 +15,7 @@ export interface Name extends Span {
 }
 
 const MAX_NAME_WORD_COUNT = 4;
-const MAX_NAME_LENGTH = 60;
-const VERBS: Tag[] = ['transfer', 'send', 'move', 'pay', 'recharge', 'buy'];
+const VERBS: Tag[] = ['transfer', 'send', 'move', 'pay', 'recharge', 'buy', 'pastPayment'];
 const OWNED_NOUNS: Tag[] = ['phone', 'account', 'power', 'cable', 'cableBiller'];
 
 function isNameWord(message: Message, index: number): boolean {
@@ -91,11 +91,33 @@ function createName(message: Message, span: Span): Name {
   };
 }
 
+/** After "save ... as", any words are the name, even "Rent" or "Shop 2". */
+function listLabelSpans(message: Message): Span[] {
+  return findPhrases(message, 'as').flatMap((marker) => {
+    const indexes = listFollowingIndexes(message, marker, MAX_NAME_WORD_COUNT + 1);
+    const startIndex = indexes.find((index) => !hasTagAt(message, index, 'determiner'));
+    const endIndex =
+      indexes.find(
+        (index) =>
+          index !== startIndex &&
+          (/^(s|\d{3,})$/.test(getTextAt(message, index)) ||
+            hasTagAt(message, index, ...OWNED_NOUNS, 'bank', 'for', 'stopWord')),
+      ) ?? marker.endIndex + indexes.length;
+    const isLabel =
+      hasTag(message, 'save') &&
+      startIndex !== undefined &&
+      startIndex < endIndex &&
+      message.tokens[startIndex]?.kind === 'word' &&
+      !hasTagAt(message, startIndex, ...OWNED_NOUNS, 'ownPhone');
+    return isLabel ? [{ startIndex, endIndex }] : [];
+  });
+}
+
 /** Finds the most likely name: a short run of words that are in no vocabulary, or are a relation. */
 export function extractName(message: Message): Name | undefined {
-  return listNameSpans(message)
+  return [...listLabelSpans(message), ...listNameSpans(message)]
     .filter(({ startIndex, endIndex }) => endIndex - startIndex <= MAX_NAME_WORD_COUNT)
     .map((span) => createName(message, span))
-    .filter(({ text }) => text.length <= MAX_NAME_LENGTH)
+    .filter(({ text }) => text.length <= MAX_PAYEE_NAME_LENGTH)
     .sort((left, right) => MARKERS.indexOf(left.marker) - MARKERS.indexOf(right.marker))[0];
 }

@@ -80,6 +80,17 @@ function readDelay(message: Message, startIndex: number): (Span & { delayMs: num
     : undefined;
 }
 
+/** Reads `25/03`, in which the day comes first. */
+function readNumericDate(message: Message): StatedTime {
+  const [day = 0, month = 0] =
+    message.tokens
+      .find(({ kind }) => kind === 'date')
+      ?.text.split('/')
+      .map(Number) ?? [];
+  const isValid = day >= 1 && day <= LAST_DAY_OF_MONTH && month >= 1 && month <= 12;
+  return isValid ? { dayOfMonth: day, monthIndex: month - 1 } : {};
+}
+
 function getNamedDayOfMonth(message: Message): number | undefined {
   if (hasTag(message, 'weekly', 'weekUnit', 'daily')) {
     return undefined;
@@ -170,6 +181,7 @@ export function extractSchedule(fullMessage: Message): Schedule {
     dayOfMonth,
     monthIndex: month && Number(month.value),
     timeOfDay,
+    ...readNumericDate(message),
   };
   const isStated = Object.values(statedTime).some((value) => value !== undefined);
   return { isRecurring: false, statedTime: isStated ? statedTime : undefined, spans };

@@ -22,8 +22,8 @@ export interface Slots {
   /** A meter or smartcard number. */
   customerId?: string;
   dataMegabytes?: number;
-  /** True when the message has a number that cannot be the target, or has more than one. */
-  hasInvalidNumber?: boolean;
+  /** Digits that stand where the target should, but have the wrong length or prefix. */
+  invalidNumber?: string;
 }
 
 const BILLER_TAGS: Partial<Record<PaymentIntent, Tag>> = {
@@ -53,7 +53,14 @@ function readTarget(
   type: PaymentIntent,
 ): Slots {
   const isPhoneProduct = type === 'airtime' || type === 'data';
-  const [digits] = identifiers;
+  // A pasted chat message often has the account holder's phone number beside the account number.
+  const accountNumbers = identifiers.filter(
+    (digits) => type === 'transfer' && digits.length === 10,
+  );
+  const [digits, ...otherNumbers] = accountNumbers.length > 0 ? accountNumbers : identifiers;
+  if (otherNumbers.length > 0) {
+    return {};
+  }
   if (digits === undefined) {
     return isPhoneProduct && hasTag(message, 'ownPhone') ? { phoneNumber: 'self' } : {};
   }
@@ -61,8 +68,7 @@ function readTarget(
     ? { phoneNumber: getPhoneNumber(digits) }
     : { customerId: digits };
   const target = type === 'transfer' ? readTransferTarget(digits, bankSlug) : phoneTarget;
-  const isValid = identifiers.length === 1 && !Object.values(target).includes(undefined);
-  return isValid ? target : { hasInvalidNumber: true };
+  return Object.values(target).includes(undefined) ? { invalidNumber: digits } : target;
 }
 
 /** A word that nothing marks as a name counts only beside a number, or when it is a relation. */

@@ -1,7 +1,7 @@
 import { cleanPastedText, normalizeSearchText } from '@aljihu/contracts';
 
 export interface Token {
-  kind: 'word' | 'number' | 'symbol' | 'boundary';
+  kind: 'word' | 'number' | 'date' | 'symbol' | 'boundary';
   /** Lower case, with no diacritics or apostrophes. A boundary is `^`. */
   text: string;
   typedText: string;
@@ -13,6 +13,7 @@ const BOUNDARY: Token = { kind: 'boundary', text: '^', typedText: '', separator:
 
 const TOKEN_PATTERN = new RegExp(
   [
+    String.raw`(?<date>\d{1,2}/\d{1,2}(?:/\d{2,4})?(?!\d))`,
     // Seven or more digits are an identifier, so a comma after them starts another number.
     String.raw`(?<number>\d{7,}|\d+(?:[.,:]\d{1,6}(?!\d))*)`,
     // Igbo's n' and the English possessive are words of their own; "Juma'a" and "don't" are not.
@@ -32,12 +33,8 @@ function createToken(match: RegExpExecArray, separator: string): Token {
     const text = normalizeSearchText(typedText).replace(/^n'$/, 'na').replaceAll("'", '');
     return { kind: 'word', text, typedText, separator };
   }
-  return {
-    kind: match.groups?.number ? 'number' : 'symbol',
-    text: typedText,
-    typedText,
-    separator,
-  };
+  const kind = (['date', 'number'] as const).find((group) => match.groups?.[group]) ?? 'symbol';
+  return { kind, text: typedText, typedText, separator };
 }
 
 function cleanMessageText(text: string): string {

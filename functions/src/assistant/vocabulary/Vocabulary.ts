@@ -36,6 +36,8 @@ type NounConcept =
   | 'cardEnding'
   | 'phone'
   | 'ownPhone'
+  /** "Me" or "mine", as the answer to "Which number?". */
+  | 'self'
   | 'airtime'
   | 'data'
   /** Means data unless the message names another product. */
@@ -135,6 +137,7 @@ type TimeConcept =
   | 'weekUnit'
   | 'monthUnit'
   | 'delay'
+  | 'now'
   | 'today'
   | 'tomorrow'
   | 'dayAfterTomorrow'

@@ -19,6 +19,7 @@ export const pidgin: Vocabulary = {
 
     money: 'moni, kudi, ego, owo, pepper, raba',
     account: 'aza, akant',
+    self: 'my own ^, na me ^',
     airtime: 'buy/load/send me/am? card',
     power: 'lite',
 
