@@ -44,13 +44,15 @@ async function waitForStableLayout(maxFrameCount: number): Promise<void> {
   observer.disconnect();
 }
 
-async function applyVariant(page: Page, { language, theme, viewport }: Variant): Promise<void> {
-  await Promise.all([page.setViewportSize(viewport), page.emulateMedia({ colorScheme: theme })]);
-  await page.evaluate(async (code) => {
-    // Chromium drops the colour scheme's change event if a render reads the scheme before a frame.
-    await new Promise(requestAnimationFrame);
-    await window.previewAutomation.changeLanguage(code);
-  }, language);
+async function applyVariant(page: Page, variant: Variant, previous: Variant): Promise<void> {
+  if (variant.theme !== previous.theme) {
+    // Chromium drops the change event if a render reads the colour scheme first, so this step
+    // finishes before the others cause a render.
+    await page.emulateMedia({ colorScheme: variant.theme });
+    await page.evaluate(waitForStableLayout, MAX_LAYOUT_FRAME_COUNT);
+  }
+  await page.setViewportSize(variant.viewport);
+  await page.evaluate((code) => window.previewAutomation.changeLanguage(code), variant.language);
   await page.evaluate(waitForStableLayout, MAX_LAYOUT_FRAME_COUNT);
 }
 
@@ -62,8 +64,10 @@ export async function captureVariants(
 ): Promise<{ path: string; clippedTexts: string[] }[]> {
   await mkdir(dirname(pathPrefix), { recursive: true });
   const images = [];
+  let previous = DEFAULT_VARIANT;
   for (const variant of listVariants(options)) {
-    await applyVariant(page, variant);
+    await applyVariant(page, variant, previous);
+    previous = variant;
     const path = `${pathPrefix}.${variant.language}.${variant.theme}.${variant.viewport.width}.png`;
     // Unlike page.screenshot, the DevTools command offers a fast PNG encoder.
     const [{ data }, clippedTexts] = await Promise.all([
@@ -73,6 +77,6 @@ export async function captureVariants(
     await writeFile(path, data, 'base64');
     images.push({ path, clippedTexts });
   }
-  await applyVariant(page, DEFAULT_VARIANT);
+  await applyVariant(page, DEFAULT_VARIANT, previous);
   return images;
 }

@@ -83,6 +83,16 @@ test('a phone with no push service has no token', async () => {
   expect(await createExpoNotifications().getPushToken()).toBeNull();
 });
 
+test('a push service that does not answer gives no token', async () => {
+  jest.useFakeTimers();
+  library.getDevicePushTokenAsync.mockReturnValue(new Promise(() => {}));
+
+  const pushToken = createExpoNotifications().getPushToken();
+  jest.advanceTimersByTime(3_000);
+
+  expect(await pushToken).toBeNull();
+});
+
 test('a tap reports the deep link of its notification', () => {
   const listener = jest.fn();
   createExpoNotifications().subscribeToTapped(listener);

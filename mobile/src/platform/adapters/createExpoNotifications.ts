@@ -11,6 +11,10 @@ import type {
 import { convertPermission } from './convertPermission';
 import { createUnsubscribe } from './createUnsubscribe';
 import { CHANNEL_IDS } from './notificationChannels';
+import { rejectAfterTimeout } from './rejectAfterTimeout';
+
+/** iOS never answers while APNs is unreachable. A late token goes to subscribeToPushToken. */
+const PUSH_TOKEN_TIMEOUT_MS = 3_000;
 
 const { AndroidImportance, SchedulableTriggerInputTypes: TriggerType } = ExpoNotifications;
 
@@ -21,7 +25,10 @@ export function createExpoNotifications(): Notifications {
     getPermission: () => ExpoNotifications.getPermissionsAsync().then(convertPermission),
     requestPermission: () => ExpoNotifications.requestPermissionsAsync().then(convertPermission),
     getPushToken: () =>
-      ExpoNotifications.getDevicePushTokenAsync().then(convertPushToken, () => null),
+      rejectAfterTimeout(ExpoNotifications.getDevicePushTokenAsync(), PUSH_TOKEN_TIMEOUT_MS).then(
+        convertPushToken,
+        () => null,
+      ),
     subscribeToPushToken: (listener) =>
       createUnsubscribe(
         ExpoNotifications.addPushTokenListener((token) => listener(convertPushToken(token))),

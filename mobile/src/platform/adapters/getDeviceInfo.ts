@@ -5,7 +5,7 @@ import type { DeviceInfo } from '../Platform';
 
 /** Some makers repeat the brand in the model name ("TECNO KJ5"), and others do not ("SM-A155F"). */
 function formatAndroidName(): string {
-  const brand = Device.brand ?? 'Android';
+  const brand = Device.brand || 'Android';
   const modelName = Device.modelName ?? '';
   const name = modelName.toLowerCase().startsWith(brand.toLowerCase())
     ? modelName
@@ -16,6 +16,6 @@ function formatAndroidName(): string {
 /** Uses the model, because the name that the owner gave the phone often holds their own name. */
 export function getDeviceInfo(): DeviceInfo {
   return Platform.OS === 'ios'
-    ? { operatingSystem: 'ios', name: Device.modelName ?? 'iPhone' }
+    ? { operatingSystem: 'ios', name: Device.modelName || 'iPhone' }
     : { operatingSystem: 'android', name: formatAndroidName() };
 }
