@@ -1,1 +1,2 @@
-export {};
+export * from './constants';
+export type { ActivityCursor, ActivityFilters, ActivityPage, MonthSummary } from './schemas';

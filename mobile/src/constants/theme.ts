@@ -39,6 +39,8 @@ const lightColors = {
   tealFill: '#F0FDFA',
   pink: '#BE185D',
   pinkFill: '#FDF2F8',
+  lime: '#4D7C0F',
+  limeFill: '#F7FEE7',
 };
 
 export type ColorName = keyof typeof lightColors;
@@ -71,11 +73,13 @@ const darkColors: Record<ColorName, string> = {
   tealFill: '#042F2E',
   pink: '#F9A8D4',
   pinkFill: '#500724',
+  lime: '#D9F99D',
+  limeFill: '#1A2E05',
 };
 
 /** A pair of colours: `colors[tone]` is text or an icon on `colors[`${tone}Fill`]`. */
 export type Tone =
-  'success' | 'pending' | 'error' | 'info' | 'neutral' | 'violet' | 'teal' | 'pink';
+  'success' | 'pending' | 'error' | 'info' | 'neutral' | 'violet' | 'teal' | 'pink' | 'lime';
 
 export interface Theme {
   colorScheme: 'light' | 'dark';

@@ -8,6 +8,8 @@ type DateFormat = (timestamp: number) => string;
 export interface DateFormats {
   /** `8 Jan 2027` */
   formatDate: DateFormat;
+  /** `8 Jan` */
+  formatShortDate: DateFormat;
   /** `2:05 PM` in English, and `14:05` in the languages that have no short form of AM and PM. */
   formatTime: DateFormat;
   /** `8 Jan 2027, 2:05 PM` */
@@ -42,6 +44,7 @@ export function createDateFormats(language: Language): DateFormats {
 
   return {
     formatDate: createFormat(DATE_PATTERN),
+    formatShortDate: createFormat('D MMM'),
     formatTime: createFormat(timePattern),
     formatDateTime: createFormat(`${DATE_PATTERN}, ${timePattern}`),
     formatDay,

@@ -17,10 +17,14 @@ function parsePath(path: string): Destination | null {
       return id ? { name: 'Receipt', params: { transactionId: id } } : null;
     case 'case':
       return id ? { name: 'CaseStatus', params: { caseId: id } } : null;
+    case 'card':
+      return id ? { name: 'CardDetail', params: { cardId: id } } : null;
     case 'reminder':
       return id ? { name: 'Reminder', params: { itemId: id } } : null;
     case 'devices':
       return { name: 'Devices' };
+    case 'points':
+      return { name: 'Points' };
     case 'verification':
       return { name: 'Verification' };
     default:

@@ -1,1 +1,4 @@
-export const activityHandlers = {};
+import { getMonthSummary } from '../../activity/getMonthSummary';
+import { listTransactions } from '../../activity/listTransactions';
+
+export const activityHandlers = { getMonthSummary, listTransactions };

@@ -5,12 +5,12 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { radii, spacing } from '../../constants/theme';
 import { Icon } from './Icon';
 import { Row } from './Stack';
-import { STATUS_ICONS } from './statusIcons';
+import { STATUS_ICONS, type StatusTone } from './statusIcons';
 import { Text } from './Text';
 import { useTheme } from './useTheme';
 
 interface ToastMessageProps {
-  tone: 'success' | 'error';
+  tone: StatusTone;
   message?: string;
   isVisible: boolean;
 }
@@ -34,6 +34,9 @@ function ToastMessage({ tone, message, isVisible }: ToastMessageProps): ReactNod
 const toastConfig: ToastConfig = {
   success: ({ text1, isVisible }) => (
     <ToastMessage tone="success" message={text1} isVisible={isVisible} />
+  ),
+  info: ({ text1, isVisible }) => (
+    <ToastMessage tone="info" message={text1} isVisible={isVisible} />
   ),
   error: ({ text1, isVisible }) => (
     <ToastMessage tone="error" message={text1} isVisible={isVisible} />

@@ -6,11 +6,12 @@ import { isPromptCancelled } from '../../services/PromptError';
 
 interface ToastActions {
   showSuccess: (message: string) => void;
+  showInfo: (message: string) => void;
   /** Shows nothing when the user cancelled the biometric prompt. */
   showError: (error: unknown) => void;
 }
 
-function showToast(type: 'success' | 'error', message: string): void {
+function showToast(type: 'success' | 'info' | 'error', message: string): void {
   Toast.show({ type, text1: message });
   AccessibilityInfo.announceForAccessibility(message);
 }
@@ -20,6 +21,7 @@ export function useToast(): ToastActions {
   return useMemo(
     () => ({
       showSuccess: (message) => showToast('success', message),
+      showInfo: (message) => showToast('info', message),
       showError(error) {
         if (!isPromptCancelled(error)) {
           showToast('error', getErrorMessage(error));

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { Column, Icon, Row, Text, useTheme } from '../ui';
+import { STATUS_ICONS, type StatusTone } from '../ui/statusIcons';
+
+export interface TimelineStep {
+  title: string;
+  /** The time of the step. */
+  caption: string;
+  message?: string | null;
+  tone: StatusTone;
+}
+
+interface TimelineProps {
+  /** Oldest first. */
+  steps: TimelineStep[];
+}
+
+export function Timeline({ steps }: TimelineProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View>
+      {steps.map(({ title, caption, message, tone }, index) => {
+        const hasNextStep = index < steps.length - 1;
+        return (
+          <Row key={index} accessible align="stretch">
+            <Column gap="xs" align="center">
+              <Icon name={STATUS_ICONS[tone]} color={tone} />
+              {hasNextStep && (
+                <View style={[styles.connector, { backgroundColor: colors.divider }]} />
+              )}
+            </Column>
+            <View style={[styles.text, hasNextStep && styles.beforeNextStep]}>
+              <Text variant="bodyStrong">{title}</Text>
+              {Boolean(message) && <Text variant="detail">{message}</Text>}
+              <Text variant="caption" color="textSecondary">
+                {caption}
+              </Text>
+            </View>
+          </Row>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  connector: { flex: 1, width: 2, marginBottom: spacing.xs },
+  text: { flex: 1 },
+  beforeNextStep: { paddingBottom: spacing.lg },
+});

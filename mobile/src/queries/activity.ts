@@ -1,0 +1,90 @@
+import type {
+  ActivityCursor,
+  ActivityFilters,
+  ActivityPage,
+  MonthSummary,
+  OperationInput,
+  Transaction,
+} from '@aljihu/contracts';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { ApiClient } from '../services/apiClient';
+import { useApi } from '../services/useApi';
+import { activityQueryKey, activitySearchQueryKey } from './transactionCache';
+
+interface Activity {
+  transactions: Transaction[];
+  currentMonth: MonthSummary | null;
+}
+
+export function hasFilters(filters: ActivityFilters): boolean {
+  return Object.values(filters).some(Boolean);
+}
+
+function getListQueryKey(filters: ActivityFilters): QueryKey {
+  return hasFilters(filters) ? [...activitySearchQueryKey, filters] : activityQueryKey;
+}
+
+/** One call scans a bounded number of Transactions, so a search continues until it has a match. */
+async function fetchPage(
+  api: ApiClient,
+  input: OperationInput<'listTransactions'>,
+  signal: AbortSignal,
+): Promise<ActivityPage> {
+  let page = await api.callWallet('listTransactions', input);
+  while (page.transactions.length === 0 && page.nextCursor && !signal.aborted) {
+    page = await api.callWallet('listTransactions', { ...input, cursor: page.nextCursor });
+  }
+  return page;
+}
+
+function selectActivity({ pages }: InfiniteData<ActivityPage>): Activity {
+  return {
+    transactions: pages.flatMap((page) => page.transactions),
+    currentMonth: pages[0]?.currentMonth ?? null,
+  };
+}
+
+/** A list that is not visible makes no request, and refreshes when it is shown again. */
+export function useActivity(
+  filters: ActivityFilters,
+  isVisible: boolean,
+): UseInfiniteQueryResult<Activity> {
+  const api = useApi();
+  return useInfiniteQuery({
+    queryKey: getListQueryKey(filters),
+    queryFn: ({ pageParam, signal }) => fetchPage(api, { ...filters, cursor: pageParam }, signal),
+    initialPageParam: null as ActivityCursor | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: selectActivity,
+    placeholderData: keepPreviousData,
+    enabled: isVisible,
+  });
+}
+
+/** Returns a function that drops all but the list's first page, so that a refresh is one call. */
+export function useDropLaterPages(filters: ActivityFilters): () => void {
+  const queryClient = useQueryClient();
+  return () => {
+    queryClient.setQueryData<InfiniteData<ActivityPage>>(
+      getListQueryKey(filters),
+      (list) => list && { pages: list.pages.slice(0, 1), pageParams: list.pageParams.slice(0, 1) },
+    );
+  };
+}
+
+export function useMonthSummary(month: string): UseQueryResult<MonthSummary> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['monthSummary', month],
+    queryFn: () => api.callWallet('getMonthSummary', { month }),
+  });
+}
