@@ -3,6 +3,7 @@ export * from './access';
 export * from './activity';
 export * from './api/ApiError';
 export * from './api/languages';
+export * from './api/maxAmount';
 export type * from './api/operations';
 export * from './api/requests';
 export * from './assistant';

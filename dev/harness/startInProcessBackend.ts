@@ -85,7 +85,6 @@ export async function startInProcessBackend({
 
     async close() {
       await sandboxServer.close();
-      await backend.database.firestore.terminate();
       await deleteApp(backend.auth.app);
     },
   };

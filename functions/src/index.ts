@@ -68,6 +68,7 @@ export const {
   pollTransaction,
   pollOverdueTransactions,
   reconcileLedger,
+  cancelAbandonedCardForms,
 } = createFunctions(createProductionDependencies, [
   partnerSecretKey,
   partnerWebhookSecret,

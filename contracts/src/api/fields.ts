@@ -1,9 +1,7 @@
 import * as z from 'zod';
 import { containsCardNumber } from '../input/containsCardNumber';
 import { LANGUAGES } from './languages';
-
-/** ₦10 billion: above every limit, and small enough that sums of amounts stay safe integers. */
-const MAX_AMOUNT_KOBO = 1_000_000_000_000;
+import { MAX_AMOUNT_KOBO } from './maxAmount';
 
 /** A Firestore document id. It excludes "/" and the reserved form `__name__`. */
 export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/);
