@@ -1,5 +1,5 @@
 import { defineConfig, loadEnv } from 'vite';
-import { createVitePlugins } from './createVitePlugins';
+import { createVitePlugins } from './createVitePlugins.ts';
 
 const REQUIRED_VARIABLES = ['VITE_FIREBASE_API_KEY', 'VITE_FIREBASE_PROJECT_ID'];
 

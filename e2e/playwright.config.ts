@@ -1,7 +1,7 @@
-import { CONSOLE_URL, DEV_PORTS, PREVIEW_URL } from '@aljihu/dev/environment/addresses';
-import { ROOT_DIRECTORY } from '@aljihu/dev/environment/directories';
-import { getChromiumOptions } from '@aljihu/dev/environment/getChromiumOptions';
-import { LOOPBACK_ENVIRONMENT } from '@aljihu/dev/environment/loopbackEnvironment';
+import { CONSOLE_URL, DEV_PORTS, PREVIEW_URL } from '../dev/environment/addresses';
+import { ROOT_DIRECTORY } from '../dev/environment/directories';
+import { getChromiumOptions } from '../dev/environment/getChromiumOptions';
+import { LOOPBACK_ENVIRONMENT } from '../dev/environment/loopbackEnvironment';
 import { defineConfig } from '@playwright/test';
 
 const serverOptions = {
@@ -14,6 +14,7 @@ const serverOptions = {
 // The emulators and the sandbox must be running. `npm run test:browser` starts them.
 export default defineConfig({
   testDir: 'browser',
+  tsconfig: 'browser/tsconfig.json',
   forbidOnly: true,
   workers: 1,
   reporter: 'list',

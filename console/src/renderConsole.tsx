@@ -1,9 +1,7 @@
-/// <reference types="vite/client" />
 import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { BrowserRouter } from 'react-router';
 import { App } from './App';
-import logoUrl from './assets/logo.svg';
 import { createSupportClient } from './services/createSupportClient';
 import type { FirebaseServices } from './services/initializeFirebase';
 import { SupportClientContext } from './services/useSupportClient';
@@ -16,7 +14,6 @@ export function renderConsole(services: FirebaseServices): void {
   }
   createRoot(container).render(
     <StrictMode>
-      <link rel="icon" href={logoUrl} />
       <SupportClientContext value={createSupportClient(services)}>
         <BrowserRouter>
           <App />

@@ -1,7 +1,7 @@
 import { defineConfig } from 'vite';
 // Vite compiles a configuration's relative imports, and leaves package imports to Node.
-import { createVitePlugins } from '../../console/createVitePlugins';
-import { DEV_PORTS, LOOPBACK_HOST } from '../environment/addresses';
+import { createVitePlugins } from '../../console/createVitePlugins.ts';
+import { DEV_PORTS, LOOPBACK_HOST } from '../environment/addresses.ts';
 
 export default defineConfig({
   root: import.meta.dirname,

@@ -3,6 +3,7 @@ import { profileSchema } from '../access/schemas';
 import { koboSchema, timestampSchema } from '../api/fields';
 import { cardSchema } from '../cards/card';
 import { transactionSchema } from '../payments/transaction';
+import { MAX_CASE_TRANSACTION_COUNT } from './constants';
 import { supportCaseSchema } from './supportCase';
 
 const caseCustomerSchema = profileSchema
@@ -36,6 +37,8 @@ export const caseDetailSchema = z.object({
   blockedStep: partnerStepSchema.nullable(),
   card: cardSchema.nullable(),
   device: caseDeviceSchema.nullable(),
+  /** The customer's latest payments, newest first: evidence of fraud, or of a caller's identity. */
+  latestTransactions: z.array(transactionSchema).max(MAX_CASE_TRANSACTION_COUNT),
 });
 
 export type CaseDetail = z.infer<typeof caseDetailSchema>;

@@ -22,4 +22,5 @@ export const MAX_CASE_NOTE_COUNT = 100;
 export const MAX_CASE_UPDATE_COUNT = 50;
 
 export const CASE_PAGE_SIZE = 20;
+export const MAX_CASE_TRANSACTION_COUNT = 5;
 export const MAX_CASE_QUERY_LENGTH = 40;

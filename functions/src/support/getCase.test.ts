@@ -1,3 +1,4 @@
+import { createDisputedTransfer } from '@aljihu/dev/harness/builders/support';
 import { expect, test } from 'vitest';
 import {
   openReconciliationCase,
@@ -22,6 +23,15 @@ test("the detail does not contain the card's partner token", async () => {
   const { partnerToken } = (await backend.database.cards.doc(user.card.id).get()).data();
 
   expect(JSON.stringify(await agent.client.getCase({ caseId }))).not.toContain(partnerToken);
+});
+
+test("latestTransactions holds only this customer's payments", async () => {
+  const { backend, agent, caseId } = await startWithDispute();
+  await createDisputedTransfer(backend);
+
+  const { latestTransactions } = await agent.client.getCase({ caseId });
+
+  expect(latestTransactions.map(({ type }) => type).toSorted()).toEqual(['card_fee', 'transfer']);
 });
 
 test('a device case shows the request ID that the device displays', async () => {

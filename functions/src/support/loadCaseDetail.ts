@@ -1,5 +1,12 @@
-import type { CaseDetail, CaseDevice, PartnerStep } from '@aljihu/contracts';
+import {
+  MAX_CASE_TRANSACTION_COUNT,
+  type CaseDetail,
+  type CaseDevice,
+  type PartnerStep,
+  type Transaction,
+} from '@aljihu/contracts';
 import type { DeviceDocument } from '../database/accessCollections';
+import type { Database } from '../database/createDatabase';
 import type { Step } from '../database/paymentCollections';
 import type { CaseDocument } from '../database/supportCollections';
 import type { Dependencies } from '../dependencies';
@@ -11,11 +18,12 @@ export async function loadCaseDetail(
   { database, clock }: Dependencies,
   supportCase: CaseDocument,
 ): Promise<CaseDetail> {
-  const [{ transaction, device }, user, rail, card] = await Promise.all([
+  const [{ transaction, device }, user, rail, card, latestTransactions] = await Promise.all([
     loadCaseSubjects(database, supportCase),
     loadOptionalDocument(database.users, supportCase.userId),
     loadOptionalDocument(database.rails, supportCase.userId),
     loadFrozenCard(database, supportCase),
+    loadLatestTransactions(database, supportCase),
   ]);
   const blockedStep = findBlockedStep(supportCase, transaction);
 
@@ -27,7 +35,20 @@ export async function loadCaseDetail(
     blockedStep: blockedStep && toPartnerStep(blockedStep),
     card,
     device: device && toCaseDevice(supportCase, device, clock.now()),
+    latestTransactions,
   };
+}
+
+async function loadLatestTransactions(
+  database: Database,
+  { userId }: CaseDocument,
+): Promise<Transaction[]> {
+  const { docs } = await database.transactions
+    .where('userId', '==', userId)
+    .orderBy('createdAt', 'desc')
+    .limit(MAX_CASE_TRANSACTION_COUNT)
+    .get();
+  return docs.map((snapshot) => snapshot.data());
 }
 
 function toPartnerStep({ name, status, request }: Step): PartnerStep {

@@ -11,6 +11,7 @@ import { QuotedText } from '../ui/QuotedText';
 import { CustomerPanel } from './CustomerPanel';
 import { DevicePanel } from './DevicePanel';
 import { HistoryPanel } from './HistoryPanel';
+import { LatestPaymentsPanel } from './LatestPaymentsPanel';
 import { NotesPanel } from './NotesPanel';
 import { PaymentTimelinePanel } from './PaymentTimelinePanel';
 import { ReceiptPanel } from './ReceiptPanel';
@@ -22,7 +23,7 @@ const DESCRIPTION_TITLES: Record<CaseCategory, string> = {
 };
 
 export function CaseView({ detail }: { detail: CaseDetail }): ReactElement {
-  const { supportCase, customer, transaction, steps, card, device } = detail;
+  const { supportCase, customer, transaction, steps, card, device, latestTransactions } = detail;
 
   return (
     <>
@@ -51,10 +52,13 @@ export function CaseView({ detail }: { detail: CaseDetail }): ReactElement {
           {device && <DevicePanel device={device} />}
           {transaction && <ReceiptPanel transaction={transaction} />}
           {transaction && <PaymentTimelinePanel transaction={transaction} steps={steps} />}
-          {customer && <CustomerPanel customer={customer} card={card} />}
+          {latestTransactions.length > 0 && (
+            <LatestPaymentsPanel transactions={latestTransactions} />
+          )}
         </div>
         <div className="space-y-6">
           <DecisionPanel detail={detail} />
+          {customer && <CustomerPanel customer={customer} card={card} />}
           <HistoryPanel supportCase={supportCase} />
           <NotesPanel supportCase={supportCase} />
         </div>

@@ -23,7 +23,7 @@ interface DecisionDialogProps<Name extends CaseMutationName> {
   confirmLabel: string;
   textLabel: string;
   textRules?: TextRules & { hint: string };
-  /** Returns null when one of the fields in children is invalid. */
+  /** Validates the fields in children, and returns null when one is invalid. */
   buildInput: (text: string) => OperationInput<Name> | null;
   children?: ReactNode;
 }
@@ -48,8 +48,8 @@ export function DecisionDialog<Name extends CaseMutationName>({
 
   function handleSubmit(): void {
     const text = textField.validateText();
-    const input = text.ok ? buildInput(text.value) : null;
-    if (input) {
+    const input = buildInput(textField.text.trim());
+    if (text.ok && input) {
       mutation.mutate(input);
     }
   }
