@@ -7,12 +7,15 @@ type Destination = {
 const APP_LINK_PREFIX = 'aljihu://';
 /** `<resource>` or `<resource>/<id>`. A query or fragment is ignored, never trusted. */
 const LINK_PATH = /^\/?([a-z]+)(?:\/([A-Za-z0-9][\w-]{0,127}))?\/?(?:[?#].*)?$/;
+const CHECKOUT_PATH = /^\/?checkout(?:[/?#]|$)/;
 
 function parsePath(path: string): Destination | null {
   const [, resource, id] = LINK_PATH.exec(path) ?? [];
+  // A merchant's link can arrive cut or altered, and Checkout then says so.
+  if (CHECKOUT_PATH.test(path)) {
+    return { name: 'Checkout', params: { checkoutId: id ?? null } };
+  }
   switch (resource) {
-    case 'checkout':
-      return id ? { name: 'Checkout', params: { checkoutId: id } } : null;
     case 'receipt':
       return id ? { name: 'Receipt', params: { transactionId: id } } : null;
     case 'case':

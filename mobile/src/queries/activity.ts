@@ -18,6 +18,7 @@ import {
 } from '@tanstack/react-query';
 import type { ApiClient } from '../services/apiClient';
 import { useApi } from '../services/useApi';
+import { useIsOnline } from '../store/deviceStatusStore';
 import { activityQueryKey, activitySearchQueryKey } from './transactionCache';
 
 interface Activity {
@@ -73,7 +74,12 @@ export function useActivity(
 /** Returns a function that drops all but the list's first page, so that a refresh is one call. */
 export function useDropLaterPages(filters: ActivityFilters): () => void {
   const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
   return () => {
+    // Offline, the dropped pages could not be loaded again.
+    if (!isOnline) {
+      return;
+    }
     queryClient.setQueryData<InfiniteData<ActivityPage>>(
       getListQueryKey(filters),
       (list) => list && { pages: list.pages.slice(0, 1), pageParams: list.pageParams.slice(0, 1) },

@@ -6,13 +6,23 @@ import {
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 import type { Platform, Unsubscribe } from '../platform/Platform';
+import { PAYMENT_ATTEMPTS_STORAGE_KEY } from '../services/paymentAttemptStorage';
 import { serializeCache } from './serializeCache';
 
 export const CACHE_STORAGE_KEY = 'queryCache';
+const ACCOUNT_STORAGE_KEYS = [CACHE_STORAGE_KEY, PAYMENT_ATTEMPTS_STORAGE_KEY];
 const MAX_CACHE_AGE_MS = 30 * DAY_MS;
 
 /** Only queries whose key starts with one of these are written to the phone's storage. */
-const PERSISTED_QUERY_ROOTS = ['activity', 'banks', 'cards', 'home', 'profile', 'transaction'];
+const PERSISTED_QUERY_ROOTS = [
+  'activity',
+  'banks',
+  'cards',
+  'home',
+  'liveStatuses',
+  'profile',
+  'transaction',
+];
 
 /** The stored copy of one account's queries, from which the app opens offline. */
 export interface PersistedCache {
@@ -65,7 +75,7 @@ export function createPersistedCache({
   async function clearCache(): Promise<void> {
     attachment?.unsubscribe();
     attachment = null;
-    await cacheStorage.removeItem(CACHE_STORAGE_KEY);
+    await Promise.all(ACCOUNT_STORAGE_KEYS.map((key) => cacheStorage.removeItem(key)));
   }
 
   return { attachClient, clearCache };

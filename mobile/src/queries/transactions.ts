@@ -28,7 +28,10 @@ export function useStorePaymentResult(): (update: TransactionUpdate) => Transact
 }
 
 /** Starts from the copy in Home or Activity, so a listed receipt opens at once, also offline. */
-export function useTransaction(transactionId: string): UseQueryResult<Transaction> {
+export function useTransaction(
+  transactionId: string,
+  { isPollingPaused = false } = {},
+): UseQueryResult<Transaction> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useQuery({
@@ -45,7 +48,9 @@ export function useTransaction(transactionId: string): UseQueryResult<Transactio
         : transaction;
     },
     refetchInterval: ({ state: { data } }) =>
-      data?.status === 'pending' || data?.isTokenPending ? POLL_INTERVAL_MS : false,
+      !isPollingPaused && (data?.status === 'pending' || data?.isTokenPending)
+        ? POLL_INTERVAL_MS
+        : false,
   });
 }
 

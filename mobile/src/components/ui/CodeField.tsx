@@ -27,6 +27,14 @@ export function CodeField({ label, value, onChangeText, error }: CodeFieldProps)
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = isFocused ? Math.min(value.length, ONE_TIME_CODE_LENGTH - 1) : null;
+
+  function handleChangeText(text: string): void {
+    // Text added to a complete code, which the server has refused, starts a new code.
+    const isNewCode =
+      value.length === ONE_TIME_CODE_LENGTH && text.length > value.length && text.startsWith(value);
+    onChangeText(extractCode(isNewCode ? text.slice(value.length) : text));
+  }
+
   return (
     <Column gap="sm">
       <View>
@@ -57,7 +65,7 @@ export function CodeField({ label, value, onChangeText, error }: CodeFieldProps)
           keyboardType="number-pad"
           keyboardAppearance={colorScheme}
           selectionColor="transparent"
-          onChangeText={(text) => onChangeText(extractCode(text))}
+          onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[StyleSheet.absoluteFill, styles.input]}

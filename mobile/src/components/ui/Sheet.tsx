@@ -7,7 +7,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { createContext, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, sizes, spacing } from '../../constants/theme';
 import { IconButton } from './IconButton';
@@ -74,7 +74,7 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactNo
   }, [isOpen]);
 
   useEffect(() => {
-    if (!isOpen) {
+    if (!isOpen || Platform.OS !== 'android') {
       return;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

@@ -1,0 +1,46 @@
+import { formatNaira, type Transaction } from '@aljihu/contracts';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDateFormats } from '../../i18n/useDateFormats';
+import { DetailRow, Divider, Icon, ListGroup, ListRow, Surface, useCopyText } from '../ui';
+import { listFundingFields, listPayeeFields, listReferenceFields } from './receiptFields';
+
+interface ReceiptDetailsProps {
+  transaction: Transaction;
+}
+
+export function ReceiptDetails({ transaction }: ReceiptDetailsProps): ReactNode {
+  const { t } = useTranslation();
+  const dateFormats = useDateFormats();
+  const copyText = useCopyText();
+  return (
+    <>
+      <Surface>
+        {listPayeeFields(transaction, t, dateFormats).map((field) => (
+          <DetailRow key={field.label} {...field} />
+        ))}
+        <Divider />
+        {listFundingFields(transaction, t).map((field) => (
+          <DetailRow key={field.label} {...field} />
+        ))}
+        <DetailRow
+          label={t('activity.fields.total')}
+          value={formatNaira(transaction.totalKobo)}
+          isEmphasized
+        />
+      </Surface>
+      <ListGroup>
+        {listReferenceFields(transaction, t).map(({ label, value }) => (
+          <ListRow
+            key={label}
+            title={label}
+            subtitle={value}
+            accessibilityLabel={`${t('activity.receipt.copyField', { label })}, ${value}`}
+            trailing={<Icon name="copy-outline" color="accent" />}
+            onPress={() => copyText(value)}
+          />
+        ))}
+      </ListGroup>
+    </>
+  );
+}
