@@ -29,7 +29,7 @@ export interface TestDevice {
   signRequest: (operation: string, input: unknown) => SignedRequest;
 }
 
-interface OperationEntry {
+export interface OperationEntry {
   callableName: CallableName;
   operation: OperationName;
   definition: OperationDefinition;
@@ -54,6 +54,10 @@ export const OPERATION_ENTRIES = [
   ...listOperations('handleWalletCall', walletOperations),
   ...listOperations('handleSupportCall', supportOperations),
 ];
+
+export function requiresSignature({ definition }: OperationEntry): boolean {
+  return definition.kind === 'signed' || definition.kind === 'signedIdempotent';
+}
 
 /** Creates a signed-out install: a device key and its own connection. */
 export function createTestDevice(
@@ -80,12 +84,12 @@ export function createTestDevice(
     };
   }
 
-  const methods = OPERATION_ENTRIES.map(({ callableName, operation, definition }) => {
-    const isSigned = definition.kind === 'signed' || definition.kind === 'signedIdempotent';
+  const methods = OPERATION_ENTRIES.map((entry) => {
+    const { callableName, operation } = entry;
     const callOperation = (input: unknown): Promise<unknown> =>
       connection.callFunction(
         callableName,
-        isSigned ? signRequest(operation, input) : { operation, input },
+        requiresSignature(entry) ? signRequest(operation, input) : { operation, input },
       );
     return [operation, callOperation];
   });
