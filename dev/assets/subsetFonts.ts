@@ -28,6 +28,12 @@ const CHARACTERS = [
   SYMBOLS,
 ].join('');
 
+const SUBSET_OPTIONS = {
+  targetFormat: 'sfnt',
+  // Glyph composition, kerning, local forms, mark positioning and tabular figures.
+  keepFeatures: ['ccmp', 'kern', 'locl', 'mark', 'mkmk', 'tnum'],
+} as const;
+
 function listCharacters(firstCodePoint: number, lastCodePoint: number): string {
   return Array.from({ length: lastCodePoint - firstCodePoint + 1 }, (_, index) =>
     String.fromCodePoint(firstCodePoint + index),
@@ -40,8 +46,7 @@ function resolveInterFile(path: string): URL {
 
 for (const [family, weight] of Object.entries(SOURCE_WEIGHTS)) {
   const source = await readFile(resolveInterFile(`${weight}/Inter_${weight}.ttf`));
-  // subset-font keeps every layout feature, including tabular figures and mark positioning.
-  const subset = await subsetFont(source, CHARACTERS, { targetFormat: 'truetype' });
+  const subset = await subsetFont(source, CHARACTERS, SUBSET_OPTIONS);
   await writeFile(new URL(`${family}.ttf`, OUTPUT_DIRECTORY), subset);
   console.log(`${family}.ttf: ${subset.length} bytes, from ${source.length}`);
 }
