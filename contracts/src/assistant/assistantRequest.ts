@@ -25,7 +25,10 @@ export const assistantRequestSchema = z.object({
   providerSlug: billerSlugSchema.nullable(),
   amountKobo: koboSchema.nullable(),
   dataMegabytes: z.int().min(0).nullable(),
-  planId: z.string().max(64).nullable(),
+  planId: z
+    .string()
+    .regex(/^[\w.-]{1,64}$/)
+    .nullable(),
   /** The card to freeze. */
   cardId: idSchema.nullable(),
   /** A cron expression in Lagos time. */

@@ -13,6 +13,7 @@ import { resolveStatedTime } from '../conversation/resolveStatedTime';
 import { DEFAULT_TIME_OF_DAY } from '../parser/extractSchedule';
 import { loadRememberedPayees } from '../payees/loadKnownPayees';
 import { findMentionedPayees, matchPayees, servesType } from '../payees/matchPayees';
+import { capitalizeName } from '../payees/names';
 import { loadItems, MAX_ITEM_COUNTS } from './loadItems';
 import { DUE_REMINDER_RETENTION_MS } from './retention';
 import { storeItem } from './storeItem';
@@ -34,7 +35,8 @@ export async function saveReminder(
   request: AssistantRequest,
 ): Promise<AssistantReply> {
   const now = context.clock.now();
-  const { text, schedule, name, target, providerSlug, amountKobo, dataMegabytes } = request;
+  const { text, schedule, target, providerSlug, amountKobo, dataMegabytes } = request;
+  const name = request.name && capitalizeName(request.name);
   const remindAt = schedule === null ? request.remindAt : null;
   if (schedule === null && (remindAt === null || remindAt <= now)) {
     return askQuestion(request, { key: 'askTime', choices: listTimeChoices(now) });

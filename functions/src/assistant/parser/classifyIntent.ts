@@ -4,7 +4,7 @@ import { asksAboutBalance, asksAboutTransactions } from './detectQuery';
 import type { Entities } from './extractEntities';
 import type { Message } from './normalizeMessage';
 import { countUnknownWords, hasSequence, hasTag } from './phraseQueries';
-import { PAYMENT_VERBS } from './tagGroups';
+import { PAYMENT_VERBS, PRODUCT_NOUNS } from './tagGroups';
 
 export type Intent =
   | PaymentIntent
@@ -75,6 +75,14 @@ function requestsFreeze(message: Message): boolean {
   );
 }
 
+/** Igbo's "akara m" means both "my points" and "my line". */
+function asksAboutPoints(message: Message): boolean {
+  return (
+    hasTag(message, 'points') &&
+    !(hasTag(message, 'ownPhone') && hasTag(message, ...PAYMENT_VERBS, ...PRODUCT_NOUNS, 'move'))
+  );
+}
+
 /** "If I withdraw 5k, how much will remain?" still asks for the balance. */
 function isHypothetical(message: Message): boolean {
   return (
@@ -91,7 +99,7 @@ const RULES: [Intent, Rule][] = [
   ['save_memory', requestsMemory],
   ['unknown', isHypothetical],
   ['freeze_card', requestsFreeze],
-  ['query_points', (message) => hasTag(message, 'points')],
+  ['query_points', asksAboutPoints],
   ['query_transactions', asksAboutTransactions],
   ['query_balance', asksAboutBalance],
   ['unknown', isOutOfScope],

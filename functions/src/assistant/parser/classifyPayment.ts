@@ -38,6 +38,17 @@ function isVerblessRequest(message: Message, entities: Entities): boolean {
   );
 }
 
+/** True for a message such as "Ada 5k", which has nothing else. */
+export function isNameAndAmount({ tokens, phrases }: Message, { name, amount }: Entities): boolean {
+  const [mention] = amount.mentions;
+  return (
+    name?.startIndex === 1 &&
+    mention?.endIndex === tokens.length - 1 &&
+    phrases.every(({ tag }) => tag === 'person' || tag === 'naira') &&
+    mention.startIndex <= 3
+  );
+}
+
 /** Tells whether a common verb, such as "put" or "give", has money as its object. */
 function movesMoney(message: Message, { amount }: Entities): boolean {
   const amountIndexes = new Set(amount.mentions.map(({ startIndex }) => startIndex));
@@ -97,6 +108,9 @@ function requestsTransfer(message: Message, entities: Entities): boolean {
       hasTag(message, 'account') ||
       (hasRecipient(entities) && isFullyRecognized(message, entities))
     );
+  }
+  if (isNameAndAmount(message, entities)) {
+    return true;
   }
   const hasDestination = hasAccount || name?.marker === 'to' || name?.marker === 'for';
   return (

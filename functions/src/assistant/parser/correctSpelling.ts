@@ -37,12 +37,23 @@ function isMisspelling(word: string, keyword: string): boolean {
   );
 }
 
+/** Yoruba and Hausa spellings of one number differ in doubled letters: "meedogun", "meeedogun". */
+function isLengthVariant(word: string, numberWord: string): boolean {
+  return (
+    word[0] === numberWord[0] &&
+    numberWord.length >= MIN_LENGTH_FOR_OMISSION &&
+    collapseRepeatedLetters(word) === collapseRepeatedLetters(numberWord)
+  );
+}
+
 /** Replaces a word that is in no vocabulary with the keyword that it misspells, if there is one. */
 export function correctSpelling(token: Token): Token {
-  const { knownWords, keywords } = getLexicon();
+  const { knownWords, keywords, numberWords } = getLexicon();
   if (token.kind !== 'word' || knownWords.has(token.text)) {
     return token;
   }
-  const keyword = keywords.find((candidate) => isMisspelling(token.text, candidate));
+  const keyword =
+    keywords.find((candidate) => isMisspelling(token.text, candidate)) ??
+    [...numberWords].find((candidate) => isLengthVariant(token.text, candidate));
   return keyword === undefined ? token : { ...token, text: keyword };
 }

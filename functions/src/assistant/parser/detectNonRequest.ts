@@ -1,6 +1,13 @@
 import type { Entities } from './extractEntities';
-import type { Message } from './normalizeMessage';
-import { findPhrases, getTextAt, hasSequence, hasTag } from './phraseQueries';
+import type { Message, Phrase } from './normalizeMessage';
+import {
+  findPhrases,
+  getTextAt,
+  hasSequence,
+  hasTag,
+  hasTagAt,
+  listPrecedingIndexes,
+} from './phraseQueries';
 import { PAYMENT_VERBS } from './tagGroups';
 
 const MIN_PASTED_HINT_COUNT = 2;
@@ -17,8 +24,15 @@ export function isPastedMessage(message: Message): boolean {
 export function isNegated(message: Message): boolean {
   return (
     hasTag(message, 'prohibition') ||
-    hasSequence(message, ['negator'], [...PAYMENT_VERBS, 'freeze', 'remind', 'save'], 3) ||
-    hasSequence(message, ['negator'], ['want', 'move'], 1)
+    hasSequence(message, ['prohibitive'], PAYMENT_VERBS, 8) ||
+    hasSequence(
+      message,
+      ['negator', 'prohibitive'],
+      [...PAYMENT_VERBS, 'freeze', 'remind', 'save'],
+      3,
+    ) ||
+    (hasSequence(message, ['negator', 'prohibitive'], ['want', 'move'], 1) &&
+      !hasTag(message, 'loss', 'status'))
   );
 }
 
@@ -29,29 +43,70 @@ export function isQuestion(message: Message): boolean {
   );
 }
 
-/** Questions about prices and rules, reports of the past, and requests that no draft can serve. */
-export function isOutOfScope(message: Message, { hasAmount }: Entities): boolean {
-  // In "send Ada 50k for her flight" the unrelated noun follows the request.
-  const [unrelatedNoun] = findPhrases(message, 'offTopic');
-  const isPurpose =
-    hasAmount &&
-    hasSequence(message, ['for'], ['offTopic'], 3) &&
-    hasTag(message, ...PAYMENT_VERBS);
-  const followsProduct = findPhrases(message, 'airtime', 'data', 'gigabytes', 'cableBiller').some(
-    ({ startIndex }) => startIndex < (unrelatedNoun?.startIndex ?? 0),
+/** True for "Ada will send 5k" and "Dayo fi 5k ranse si mi". False for "Oga, abeg send 5k". */
+function hasOtherSubject(message: Message, verb: Phrase): boolean {
+  const indexes = listPrecedingIndexes(message, verb, 4);
+  const requestOffset = indexes.findLastIndex((index) =>
+    hasTagAt(message, index, 'please', 'speaker'),
   );
+  const subjectIndexes = indexes.slice(requestOffset + 1);
+  const subjectIndex = subjectIndexes.find((index) => {
+    const startsClause =
+      message.tokens[index - 1]?.kind === 'boundary' || hasTagAt(message, index - 1, 'tell');
+    return (
+      hasTagAt(message, index, 'thirdPerson', 'person') ||
+      (startsClause && message.phrasesByToken[index]?.length === 0)
+    );
+  });
+  return (
+    subjectIndex !== undefined &&
+    (subjectIndexes.some(
+      (index) => index > subjectIndex && hasTagAt(message, index, 'auxiliary'),
+    ) ||
+      (hasTag(message, 'toSender') && !hasTagAt(message, subjectIndex, 'person')))
+  );
+}
+
+/** True for "the network is slow, buy 1gb" and "send Ada 50k for her flight". */
+function isReasonForRequest(
+  message: Message,
+  { hasAmount, identifiers }: Entities,
+  phrase: Phrase,
+): boolean {
+  const precedesCommand = findPhrases(message, ...PAYMENT_VERBS).some(
+    ({ startIndex }) =>
+      startIndex > phrase.endIndex - 1 &&
+      (message.tokens[startIndex - 1]?.kind === 'boundary' ||
+        hasTagAt(message, startIndex - 1, 'please')),
+  );
+  if (
+    precedesCommand &&
+    (hasAmount || hasTag(message, 'airtime', 'data', 'gigabytes', 'megabytes', 'cableBiller'))
+  ) {
+    return identifiers.length === 0 && !isQuestion(message);
+  }
+  const followsPurpose = listPrecedingIndexes(message, phrase, 5).some(
+    (index) =>
+      hasTagAt(message, index, 'airtime', 'data', 'gigabytes', 'megabytes') ||
+      (hasAmount && hasTagAt(message, index, 'for') && hasTag(message, 'send', 'transfer')),
+  );
+  return phrase.tag === 'offTopic' && followsPurpose;
+}
+
+/** Questions about prices and rules, reports, and requests that no draft can serve. */
+export function isOutOfScope(message: Message, entities: Entities): boolean {
+  const remark = findPhrases(message, 'inquiry', 'pastPayment', 'offTopic').at(-1);
   return (
     hasTag(
       message,
       'hypothetical',
       'price',
       'howMuch',
-      'inquiry',
       'unsupported',
       'incoming',
-      'pastPayment',
       'pastQuestion',
     ) ||
-    (unrelatedNoun !== undefined && !isPurpose && !followsProduct)
+    findPhrases(message, ...PAYMENT_VERBS, 'move').some((verb) => hasOtherSubject(message, verb)) ||
+    (remark !== undefined && !isReasonForRequest(message, entities, remark))
   );
 }

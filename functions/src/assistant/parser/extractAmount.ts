@@ -1,4 +1,4 @@
-import { parseNairaAmount } from '@aljihu/contracts';
+import { MAX_AMOUNT_KOBO, parseNairaAmount } from '@aljihu/contracts';
 import { getLexicon, type Tag } from './lexicon';
 import type { Message, Span } from './normalizeMessage';
 import { getTextAt, hasTag, hasTagAt } from './phraseQueries';
@@ -18,7 +18,6 @@ export interface Amount {
 const KOBO_PER_NAIRA = 100;
 // A smaller number with no currency is usually a count: "2 days", "last 5", "flat 12".
 const MIN_UNMARKED_KOBO = 50 * KOBO_PER_NAIRA;
-const MAX_AMOUNT_KOBO = 10_000_000_000 * KOBO_PER_NAIRA;
 const SUFFIXES = ['k', 'm', 'thousand', 'million'];
 const COUNTED_NOUNS: Tag[] = [
   'minuteUnit',
@@ -62,17 +61,19 @@ function readMention(message: Message, startIndex: number): AmountMention | unde
   return { startIndex, endIndex: words.endIndex, amountKobo: words.value * KOBO_PER_NAIRA };
 }
 
-/** True for `-500`, `.5k`, `1e3`, `2k5` and `500x`, whose digits are only a part of the number. */
+/** True for `-500` and `.5k`. */
+function hasSignOrLeadingPoint({ tokens }: Message, { startIndex }: Span): boolean {
+  const [previousToken, token] = [tokens[startIndex - 1], tokens[startIndex]];
+  const precedingText = `${previousToken?.separator}${previousToken?.typedText}${token?.separator}`;
+  return /(\s|₦)[-.]$/.test(precedingText) || precedingText.endsWith(' -₦');
+}
+
+/** True for `1e3`, `2k5` and `500x`, whose digits are only a part of the number. */
 function hasAttachedText(message: Message, { startIndex, endIndex }: Span): boolean {
-  const [previousToken, token] = [message.tokens[startIndex - 1], message.tokens[startIndex]];
+  const hasUnknownPrefix =
+    message.phrasesByToken[startIndex - 1]?.length === 0 && !isCurrencyAt(message, startIndex - 1);
   return (
-    (/(^|\s)-$/.test(token?.separator ?? '') && (startIndex === 1 || token?.separator !== '-')) ||
-    (previousToken?.typedText === '.' &&
-      previousToken.separator !== '' &&
-      token?.separator === '') ||
-    (isAttached(message, startIndex) &&
-      !isCurrencyAt(message, startIndex - 1) &&
-      message.phrasesByToken[startIndex - 1]?.length === 0) ||
+    (isAttached(message, startIndex) && hasUnknownPrefix) ||
     (isAttached(message, endIndex) && !isCurrencyAt(message, endIndex))
   );
 }
@@ -101,6 +102,14 @@ function hasUnreadNumberWords(message: Message, mention: AmountMention): boolean
     numberWords.has(getTextAt(message, startIndex - 1))
   );
 }
+
+/** True for "5-10k" and "2 or 3k", whose first number is too small to count as an amount. */
+function endsRange(message: Message, { startIndex }: Span): boolean {
+  const hasConnector = /^(or|to|abi|ko|tabi)$/.test(getTextAt(message, startIndex - 1));
+  return message.tokens[startIndex - (hasConnector ? 2 : 1)]?.kind === 'number';
+}
+
+const AMBIGUITY_CHECKS = [hasSignOrLeadingPoint, hasAttachedText, hasUnreadNumberWords, endsRange];
 
 function isAmountMention(
   message: Message,
@@ -147,8 +156,7 @@ export function extractAmount(message: Message): Amount {
     const reading = readMention(message, index);
     const mention = reading && joinThousandsGroup(message, reading);
     if (mention && isAmountMention(message, mention)) {
-      const isAmbiguous =
-        hasAttachedText(message, mention) || hasUnreadNumberWords(message, mention);
+      const isAmbiguous = AMBIGUITY_CHECKS.some((check) => check(message, mention));
       mentions.push(isAmbiguous ? { ...mention, amountKobo: undefined } : mention);
     }
     index = mention?.endIndex ?? index + 1;

@@ -54,23 +54,16 @@ export function extractEntities(message: Message): Entities {
   const identifiers = extractIdentifiers(withoutLabels);
   const withoutIdentifiers = maskSpans(withoutLabels, identifiers);
   const dataSize = extractDataSize(withoutIdentifiers);
-  const name = extractName(message);
-  const withoutSizeAndName = maskSpans(withoutIdentifiers, [dataSize, name]);
-  const schedule = extractSchedule({
-    ...withoutSizeAndName,
-    // The recipient of "send 2k to Sunday" is not a date.
-    phrases: message.phrases.filter(
-      ({ startIndex }) => getTextAt(withoutSizeAndName, startIndex) !== '',
-    ),
-  });
-  const amount = extractAmount(maskSpans(withoutIdentifiers, [dataSize, ...schedule.spans]));
+  const withoutSize = maskSpans(withoutIdentifiers, [dataSize]);
+  const schedule = extractSchedule(withoutSize);
+  const amount = extractAmount(maskSpans(withoutSize, schedule.spans));
 
   return {
     identifiers: [...new Set(identifiers.map(({ digits }) => digits))],
     amount,
     hasAmount: amount.mentions.length > 0,
     schedule,
-    name,
+    name: extractName(message),
     bankSlug: findBankSlug(message),
     dataMegabytes: dataSize?.megabytes,
   };

@@ -65,15 +65,26 @@ function matchGroupedIdentifier(message: Message, startIndex: number): Identifie
   );
 }
 
+function matchIdentifier(message: Message, startIndex: number): Identifier | undefined {
+  const digitCount = listJoinedGroups(message, startIndex).at(-1)?.digits.length ?? 0;
+  const ungroupedIdentifier = matchUngroupedIdentifier(message, startIndex);
+  if (digitCount < MIN_UNGROUPED_DIGIT_COUNT) {
+    return ungroupedIdentifier;
+  }
+  return (
+    matchPrefixedPhoneNumber(message, startIndex) ??
+    ungroupedIdentifier ??
+    matchGroupedIdentifier(message, startIndex)
+  );
+}
+
 export function extractIdentifiers(message: Message): Identifier[] {
   const identifiers: Identifier[] = [];
-  for (const [index, token] of message.tokens.entries()) {
-    if (token.kind === 'number' && index >= (identifiers.at(-1)?.endIndex ?? 0)) {
-      const identifier =
-        matchPrefixedPhoneNumber(message, index) ??
-        matchUngroupedIdentifier(message, index) ??
-        matchGroupedIdentifier(message, index);
-      identifiers.push(...(identifier ? [identifier] : []));
+  for (const [index, { kind }] of message.tokens.entries()) {
+    const isUnread = kind === 'number' && index >= (identifiers.at(-1)?.endIndex ?? 0);
+    const identifier = isUnread && matchIdentifier(message, index);
+    if (identifier) {
+      identifiers.push(identifier);
     }
   }
   return identifiers;

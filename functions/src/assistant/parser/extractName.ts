@@ -15,20 +15,13 @@ export interface Name extends Span {
 }
 
 const MAX_NAME_WORD_COUNT = 4;
-const VERBS: Tag[] = ['transfer', 'send', 'move', 'pay', 'recharge', 'buy', 'pastPayment'];
+const VERBS: Tag[] = ['transfer', 'send', 'move', 'pay', 'recharge', 'buy', 'pastPayment', 'owe'];
 const OWNED_NOUNS: Tag[] = ['phone', 'account', 'power', 'cable', 'cableBiller'];
 
 function isNameWord(message: Message, index: number): boolean {
   const token = message.tokens[index];
   if (token?.kind !== 'word' || token.text.length < 2 || getLexicon().numberWords.has(token.text)) {
     return false;
-  }
-  if (hasTagAt(message, index, 'ambiguousName')) {
-    const isCapitalized = /^\p{Lu}/u.test(token.typedText);
-    return (
-      (hasTagAt(message, index - 1, 'to', 'person') && !hasTagAt(message, index - 2, 'weekday')) ||
-      (isCapitalized && hasTagAt(message, index - 1, ...VERBS))
-    );
   }
   return message.phrasesByToken[index]?.length === 0 || hasTagAt(message, index, 'person');
 }

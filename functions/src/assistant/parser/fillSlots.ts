@@ -4,7 +4,7 @@ import {
   type AssistantPaymentType,
 } from '@aljihu/contracts';
 import { PHONE_ACCOUNT_BANK_SLUGS } from '../vocabulary/banks';
-import type { PaymentIntent } from './classifyPayment';
+import { isNameAndAmount, type PaymentIntent } from './classifyPayment';
 import type { Entities } from './extractEntities';
 import { findNamedProduct, isPhoneIdentifier } from './findProduct';
 import type { Tag } from './lexicon';
@@ -74,9 +74,10 @@ function readTarget(
 /** A word that nothing marks as a name counts only beside a number, or when it is a relation. */
 function readRecipientName(
   message: Message,
-  { name, identifiers }: Entities,
+  entities: Entities,
   type: PaymentIntent,
 ): string | undefined {
+  const { name, identifiers } = entities;
   if (name === undefined) {
     return undefined;
   }
@@ -84,7 +85,12 @@ function readRecipientName(
   if (type === 'bill') {
     return isRelation ? name.text : undefined;
   }
-  return name.marker !== 'none' || isRelation || identifiers.length > 0 ? name.text : undefined;
+  // In "Kemi needs 2k, pay her" the pronoun refers to the name.
+  const isImplied =
+    identifiers.length > 0 ||
+    (type === 'transfer' &&
+      (hasTag(message, 'objectPronoun') || isNameAndAmount(message, entities)));
+  return name.marker !== 'none' || isRelation || isImplied ? name.text : undefined;
 }
 
 /** Returns the kind of payment that a saved number is for. A phone number is saved as `airtime`. */

@@ -45,7 +45,10 @@ export function findImpliedProduct(
   if (isMoneyTransfer || (bankSlug !== undefined && !hasTag(message, 'network'))) {
     return undefined;
   }
-  if (hasTag(message, 'subscription', 'plan') && !hasTag(message, 'bill')) {
+  if (
+    hasTag(message, 'subscription', 'plan') &&
+    (hasTag(message, 'network') || !hasTag(message, 'bill'))
+  ) {
     return hasTag(message, 'subscription', 'network') ? 'data' : undefined;
   }
   const isForPhone =
@@ -55,6 +58,9 @@ export function findImpliedProduct(
       hasAmount &&
       !hasTag(message, 'send', 'transfer', 'pay'));
   const buysRechargeCard =
-    hasAmount && hasSequence(message, ['buy'], ['card'], 4) && !hasTag(message, 'from');
+    hasAmount &&
+    hasSequence(message, ['buy', 'send', 'move'], ['card'], 4) &&
+    !hasSequence(message, ['determiner'], ['card'], 1) &&
+    !hasTag(message, 'from');
   return hasTag(message, 'recharge') || isForPhone || buysRechargeCard ? 'airtime' : undefined;
 }

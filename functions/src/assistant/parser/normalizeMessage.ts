@@ -1,5 +1,7 @@
 import { correctSpelling } from './correctSpelling';
 import { getLexicon, type Tag } from './lexicon';
+import { getTextAt, hasTag, hasTagAt } from './phraseQueries';
+import { TRANSPARENT_TAGS } from './tagGroups';
 import { tokenizeText, type Token } from './tokenizeText';
 
 /** A range of tokens. endIndex is exclusive. */
@@ -21,6 +23,9 @@ export interface Message {
   phrasesByToken: Phrase[][];
 }
 
+// It matches no phrase, so the token is read as a name from its typedText.
+const NAME_PLACEHOLDER = '<name>';
+
 function matchPhrasesAt(tokens: Token[], startIndex: number): Phrase[] {
   const patterns = getLexicon().patternsByFirstWord.get(tokens[startIndex]?.text ?? '') ?? [];
   return patterns
@@ -40,19 +45,19 @@ function matchPhrasesAt(tokens: Token[], startIndex: number): Phrase[] {
 /** Returns every vocabulary phrase in tokens, except those inside a longer one. */
 function matchLongestPhrases(tokens: Token[]): Phrase[] {
   const phrases: Phrase[] = [];
+  let hiddenEndIndex = 0;
   for (const startIndex of tokens.keys()) {
-    const matches = matchPhrasesAt(tokens, startIndex);
-    const endIndex = Math.max(...matches.map((match) => match.endIndex));
-    if (endIndex > (phrases.at(-1)?.endIndex ?? 0)) {
-      phrases.push(...matches.filter((match) => match.endIndex === endIndex));
-    }
+    const matches = matchPhrasesAt(tokens, startIndex).filter(
+      ({ endIndex }) => endIndex > hiddenEndIndex,
+    );
+    const opaqueMatches = matches.filter(({ tag }) => !TRANSPARENT_TAGS.includes(tag));
+    hiddenEndIndex = Math.max(hiddenEndIndex, ...opaqueMatches.map(({ endIndex }) => endIndex));
+    phrases.push(...matches.filter(({ endIndex }) => endIndex >= hiddenEndIndex));
   }
   return phrases;
 }
 
-/** The first stage: tokenizes text, corrects misspelled keywords and tags vocabulary phrases. */
-export function normalizeMessage(text: string): Message {
-  const tokens = tokenizeText(text).map(correctSpelling);
+function tagTokens(tokens: Token[]): Message {
   const phrases = matchLongestPhrases(tokens);
   const phrasesByToken = tokens.map((): Phrase[] => []);
   for (const phrase of phrases) {
@@ -61,4 +66,35 @@ export function normalizeMessage(text: string): Message {
     }
   }
   return { tokens, phrases, phrasesByToken };
+}
+
+/** True for the "Sunday" of "send 2k to Sunday", and the "Ola" (tomorrow) of "Ola's number". */
+function isUsedAsName(message: Message, index: number): boolean {
+  if (!hasTagAt(message, index, 'ambiguousName')) {
+    return false;
+  }
+  const isCapitalized = /^\p{Lu}/u.test(message.tokens[index]?.typedText ?? '');
+  const isDay = hasTagAt(message, index, 'weekday', 'month', 'today', 'tomorrow');
+  return (
+    getTextAt(message, index + 1) === 's' ||
+    (hasTagAt(message, index - 1, 'to') && !hasTagAt(message, index - 2, 'weekday', 'want')) ||
+    (!isDay && hasTagAt(message, index - 1, 'person')) ||
+    (isCapitalized && hasTagAt(message, index - 1, 'send', 'transfer', 'move')) ||
+    (isCapitalized &&
+      hasTagAt(message, index - 1, 'for') &&
+      !hasTagAt(message, index, 'weekday', 'month'))
+  );
+}
+
+/** The first stage: tokenizes text, corrects misspelled keywords and tags vocabulary phrases. */
+export function normalizeMessage(text: string): Message {
+  const message = tagTokens(tokenizeText(text).map(correctSpelling));
+  if (!hasTag(message, 'ambiguousName')) {
+    return message;
+  }
+  return tagTokens(
+    message.tokens.map((token, index) =>
+      isUsedAsName(message, index) ? { ...token, text: NAME_PLACEHOLDER } : token,
+    ),
+  );
 }

@@ -28,6 +28,17 @@ export function listFollowingIndexes(message: Message, span: Span, tokenCount: n
   return boundaryOffset === -1 ? indexes : indexes.slice(0, boundaryOffset);
 }
 
+/** Returns the indexes of up to tokenCount tokens before span, within its clause. */
+export function listPrecedingIndexes(message: Message, span: Span, tokenCount: number): number[] {
+  const indexes = listIndexes({
+    startIndex: span.startIndex - tokenCount,
+    endIndex: span.startIndex,
+  });
+  return indexes.slice(
+    indexes.findLastIndex((index) => message.tokens[index]?.kind === 'boundary') + 1,
+  );
+}
+
 /** Tells whether one of nextTags occurs within tokenCount tokens after one of firstTags. */
 export function hasSequence(
   message: Message,

@@ -15,10 +15,12 @@ interface Cursor {
   limit: number;
 }
 
+const INTEGER_PATTERN = /^[1-9]\d{0,5}$/;
+
 function readCount({ message, grammar, index, limit }: Cursor): NumberReading | undefined {
   const word = getTextAt(message, index);
   const isTeen = word === grammar.teenPrefix;
-  const count = /^[1-9]\d{0,5}$/.test(word)
+  const count = INTEGER_PATTERN.test(word)
     ? Number(word)
     : grammar.counts.get(isTeen ? getTextAt(message, index + 1) : word);
   if (count === undefined) {
@@ -110,12 +112,9 @@ function readSum(cursor: Cursor): NumberReading | undefined {
 /** Reads the longest integer that starts at index, in digits or in one language's number words. */
 export function readNumber(message: Message, index: number): NumberReading | undefined {
   const { numeralGrammars, numberWords } = getLexicon();
-  const canStartNumber =
-    message.tokens[index]?.kind === 'number' ||
-    numberWords.has(getTextAt(message, index)) ||
-    numberWords.has(getTextAt(message, index + 1));
-  if (!canStartNumber) {
-    return undefined;
+  const word = getTextAt(message, index);
+  if (!numberWords.has(word) && !numberWords.has(getTextAt(message, index + 1))) {
+    return INTEGER_PATTERN.test(word) ? { value: Number(word), endIndex: index + 1 } : undefined;
   }
   return numeralGrammars
     .flatMap((grammar) => readSum({ message, grammar, index, limit: Infinity }) ?? [])

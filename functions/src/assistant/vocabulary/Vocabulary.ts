@@ -14,6 +14,7 @@ type VerbConcept =
   /** Means airtime unless the message names another product. */
   | 'recharge'
   | 'want'
+  | 'owe'
   | 'freeze'
   /** Means a card freeze even with no object. */
   | 'freezeAlone'
@@ -59,6 +60,8 @@ type NounConcept =
 type MoodConcept =
   /** Negates a verb that follows it in the same clause. */
   | 'negator'
+  /** "Do not": a negator whose verb can come much later in the clause. */
+  | 'prohibitive'
   /** A complete prohibition or cancellation. */
   | 'prohibition'
   | 'hypothetical'
@@ -104,6 +107,14 @@ type NameConcept =
   | 'source'
   | 'as'
   | 'determiner'
+  | 'please'
+  /** "I" or "you" as a subject. */
+  | 'speaker'
+  | 'thirdPerson'
+  | 'objectPronoun'
+  | 'tell'
+  /** Stands between a subject and its verb: "will", "wants to", "said". */
+  | 'auxiliary'
   /** A relation or title, which is a name or a part of one. */
   | 'person'
   /** A vocabulary word that is also a given name. */

@@ -1,0 +1,33 @@
+import type { PhraseList } from './Vocabulary';
+
+/** Common words that are never read as a name. Given names such as Grace and Joy are not listed. */
+export const ENGLISH_STOP_WORDS: PhraseList = `
+  able, about, above, abt, across, actually, after, again, ah, ahead, ajo, all, already, alright,
+  also, although, always, am, and, another, any, anyone, anything, anyway, app, approximately,
+  around, asap, ask, asked, at, attached, away, back, basic, be, because, been, before, begin,
+  belonging, belongs, below, beneficiary, between, big, birthday, bit, books, both, bread,
+  breakfast, broke, browse, btw, burial, bus, busy, but, by, cab, called, came, can, change,
+  chat, classic, clothes, come, coming, compact, confam, contact, contribution, could, couple,
+  current, cut, dead, dear, debt, details, did, died, dinner, directly, do not have/know/see,
+  does, done, dont/not have/know/see, down, drinks, drugs, due, during, either, empty, ended,
+  ends, entire, even, ever, everyone, everything, exactly, exhausted, expenses, expire, expired,
+  expiring, extra, fare, fast, fee, feeding, fees, few, fine, finish, finished, finishes,
+  finishing, first, following, food, fuel, full, future, gets, getting, go, going, gone, good,
+  goods, got, great, groceries, had, haha, hair, has, have, he, help, her, here, hers, herself,
+  him, himself, his, hmm, hold, hospital, huge, hungry, i, id, if, ill, im, immediately, in,
+  instantly, instead, it, its, ive, jinja, job, jolli, journey, just, keeps, kept, kind, kindest,
+  kindly, known, last, later, least, less, lesson, lessons, let, lets, like, little, loan, lol,
+  low, lunch, main, make, many, max, me, meat, medicine, mfb, microfinance, mind, mine, minute,
+  moment, more, most, much, must, name, named, near, needed, needs, new, next, nice, no, none,
+  normal, nothing, nova, now, of, off, offering, oh, old, on, online, only, onto, or, order,
+  other, others, ours, out, over, own, package, padi, party, payment, per, person, personal,
+  plan, plc, please, pls, plz, possible, previous, project, promised, promptly, quick, quickly,
+  ran, ready, really, recipient, regular, repair, repairs, rice, right, rn, roughly, run,
+  running, s, said, same, says, school, sec, second, service, set, several, she, shoes, shopping,
+  shortly, should, sick, since, sir, smallie, snacks, so, somebody, someone, something, soon,
+  sorry, start, still, straight, stranded, stream, stuck, stuff, sum, supa, support, sure, surf,
+  taxi, than, their, theirs, them, then, there, these, they, thing, things, third, those, though,
+  through, time, tithe, told, tonight, too, transport, travel, treatment, trip, try, u, until,
+  up, upkeep, upon, urgently, us, usual, very, wait, wanted, wants, was, watch, way, we, wedding,
+  welfare, well, went, were, whatsapp, while, whole, whose, will, within, working, works, worth,
+  would, yanga, yet, you, your, yours`;
