@@ -1,0 +1,52 @@
+import { mock } from 'node:test';
+import {
+  AggregateQuery,
+  Firestore,
+  Query,
+  QuerySnapshot,
+  Transaction,
+  WriteBatch,
+} from 'firebase-admin/firestore';
+
+export interface DocumentCounts {
+  readCount: number;
+  writeCount: number;
+}
+
+/** As Firestore bills them: an empty query, or an aggregation of up to 1,000 entries, is one read. */
+function getReadCount(result: unknown): number {
+  if (Array.isArray(result)) {
+    return result.length;
+  }
+  return result instanceof QuerySnapshot ? Math.max(1, result.size) : 1;
+}
+
+/** Counts the Firestore documents that this process reads and writes while runWork runs. */
+export async function countDocuments(runWork: () => Promise<unknown>): Promise<DocumentCounts> {
+  // DocumentReference.get calls Firestore.getAll, and every write goes through a WriteBatch.
+  const readSpies = [
+    mock.method(Firestore.prototype, 'getAll'),
+    mock.method(Query.prototype, 'get'),
+    mock.method(AggregateQuery.prototype, 'get'),
+    mock.method(Transaction.prototype, 'get'),
+    mock.method(Transaction.prototype, 'getAll'),
+  ];
+  const writeSpies = (['create', 'set', 'update', 'delete'] as const).map((name) =>
+    mock.method(WriteBatch.prototype, name),
+  );
+  try {
+    await runWork();
+  } finally {
+    mock.reset();
+  }
+
+  const results = await Promise.all(
+    readSpies.flatMap((spy) =>
+      spy.mock.calls.map(({ result }): Promise<unknown> => Promise.resolve(result)),
+    ),
+  );
+  return {
+    readCount: results.map(getReadCount).reduce((sum, count) => sum + count, 0),
+    writeCount: writeSpies.reduce((sum, spy) => sum + spy.mock.callCount(), 0),
+  };
+}
