@@ -1,4 +1,5 @@
-import { createUser } from '../../harness/builders/access';
+import type { Transaction } from '@aljihu/contracts';
+import { createUser, type TestUser } from '../../harness/builders/access';
 import { createUserWithCard } from '../../harness/builders/cards';
 import {
   buildCableRequest,
@@ -12,8 +13,6 @@ import {
 } from '../../harness/builders/payments';
 import { createAccountNumber, createCardNumber, createMeterNumber } from '../../sandbox/testData';
 import type { Scenario, ScenarioContext } from '../Scenario';
-import type { Transaction } from '@aljihu/contracts';
-import type { TestUser } from '../../harness/builders/access';
 
 const RECEIPT_HEIGHT = 1500;
 
@@ -90,10 +89,15 @@ export const scenarios: Scenario[] = [
     name: 'states',
     async run(context) {
       const { page, backend, openApp, captureScreen } = context;
-      const phone = await openApp({ user: await createUser(backend) });
-      await phone.evaluate((platform) => void platform.firebase.dropRequests('listTransactions'));
+      const phone = await openApp({
+        user: await createUser(backend),
+        preparePlatform({ firebase }) {
+          firebase.dropRequests('getHomeSummary');
+          firebase.dropRequests('listTransactions');
+        },
+      });
       await openActivityTab(context);
-      await page.getByText("We couldn't load this").waitFor();
+      await page.getByRole('button', { name: 'Try again' }).waitFor();
       await captureScreen('error');
 
       const resumeRequests = await phone.evaluateHandle((platform) =>

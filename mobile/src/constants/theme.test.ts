@@ -1,6 +1,6 @@
 import { gradients, themes, typography } from './theme';
 
-const TONES = ['success', 'pending', 'error', 'info', 'neutral', 'violet', 'teal', 'pink'];
+const TONES = ['success', 'pending', 'error', 'info', 'neutral', 'violet', 'teal', 'pink', 'lime'];
 const BACKGROUNDS = ['background', 'surface', 'surfaceSubtle'];
 const ON_NAVY_COLORS = ['onNavy', 'onNavySecondary', 'onNavyAccent'];
 const TEXT_PAIRS = [

@@ -121,6 +121,9 @@ export const motion = { pressedScale: 0.965, fadeDurationMs: 300 };
 
 export const DISABLED_OPACITY = 0.45;
 
+/** Appended to a tone's colour, it gives the faint border that lifts a fill off the background. */
+export const TONE_BORDER_ALPHA = '33';
+
 /** Each weight is its own file, because Android does not apply fontWeight to a bundled font. */
 export const fonts = {
   regular: 'Inter-Regular',
@@ -140,6 +143,12 @@ export const typography = {
   title: { fontFamily: fonts.extraBold, fontSize: 28, lineHeight: 38, letterSpacing: -0.6 },
   headline: { fontFamily: fonts.extraBold, fontSize: 22, lineHeight: 30, letterSpacing: -0.4 },
   section: { fontFamily: fonts.extraBold, fontSize: 18, lineHeight: 25, letterSpacing: -0.3 },
+  token: {
+    fontFamily: fonts.semiBold,
+    fontSize: 20,
+    lineHeight: 28,
+    fontVariant: ['tabular-nums'],
+  },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22 },
   bodyStrong: { fontFamily: fonts.semiBold, fontSize: 15, lineHeight: 22 },
   label: { fontFamily: fonts.semiBold, fontSize: 13, lineHeight: 18 },

@@ -1,10 +1,12 @@
-import type {
-  ActivityCursor,
-  ActivityFilters,
-  ActivityPage,
-  MonthSummary,
-  OperationInput,
-  Transaction,
+import {
+  MAX_HOME_TRANSACTION_COUNT,
+  type ActivityCursor,
+  type ActivityFilters,
+  type ActivityPage,
+  type HomeSummary,
+  type MonthSummary,
+  type OperationInput,
+  type Transaction,
 } from '@aljihu/contracts';
 import {
   keepPreviousData,
@@ -19,7 +21,7 @@ import {
 import type { ApiClient } from '../services/apiClient';
 import { useApi } from '../services/useApi';
 import { useIsOnline } from '../store/deviceStatusStore';
-import { activityQueryKey, activitySearchQueryKey } from './transactionCache';
+import { activityQueryKey, activitySearchQueryKey, homeQueryKey } from './transactionCache';
 
 interface Activity {
   transactions: Transaction[];
@@ -47,6 +49,19 @@ async function fetchPage(
   return page;
 }
 
+/** Home's latest entries start the list, so it has entries offline even if it was never opened. */
+function createPagesFromHome(
+  home: HomeSummary | undefined,
+): InfiniteData<ActivityPage, null> | undefined {
+  if (!home) {
+    return undefined;
+  }
+  const transactions = home.latestTransactions;
+  const last = transactions[MAX_HOME_TRANSACTION_COUNT - 1];
+  const nextCursor = last ? { id: last.id, createdAt: last.createdAt } : null;
+  return { pages: [{ transactions, nextCursor, currentMonth: null }], pageParams: [null] };
+}
+
 function selectActivity({ pages }: InfiniteData<ActivityPage>): Activity {
   return {
     transactions: pages.flatMap((page) => page.transactions),
@@ -60,12 +75,16 @@ export function useActivity(
   isVisible: boolean,
 ): UseInfiniteQueryResult<Activity> {
   const api = useApi();
+  const queryClient = useQueryClient();
   return useInfiniteQuery({
     queryKey: getListQueryKey(filters),
     queryFn: ({ pageParam, signal }) => fetchPage(api, { ...filters, cursor: pageParam }, signal),
     initialPageParam: null as ActivityCursor | null,
     getNextPageParam: (page) => page.nextCursor,
     select: selectActivity,
+    initialData: () =>
+      hasFilters(filters) ? undefined : createPagesFromHome(queryClient.getQueryData(homeQueryKey)),
+    initialDataUpdatedAt: 0,
     placeholderData: keepPreviousData,
     enabled: isVisible,
   });

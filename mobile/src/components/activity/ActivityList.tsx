@@ -6,9 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DISABLED_OPACITY, spacing } from '../../constants/theme';
 import { hasFilters, useActivity, useDropLaterPages } from '../../queries/activity';
+import { useIsOnline } from '../../store/deviceStatusStore';
 import {
+  Column,
   EmptyState,
   ErrorNotice,
+  NextPageFooter,
   QueryState,
   SkeletonRows,
   usePullToRefresh,
@@ -49,6 +52,7 @@ function NoTransactions({ filters, onClearFilters }: ActivityListProps): ReactNo
 export const ActivityList = memo(function ActivityList(props: ActivityListProps): ReactNode {
   const { filters } = props;
   const { colors } = useTheme();
+  const isOnline = useIsOnline();
   const listRef = useRef<FlashListRef<ActivityItem>>(null);
   const query = useActivity(filters, useIsFocused());
   const dropLaterPages = useDropLaterPages(filters);
@@ -70,7 +74,7 @@ export const ActivityList = memo(function ActivityList(props: ActivityListProps)
   }, [filters]);
 
   function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) {
+    if (isOnline && query.hasNextPage && !query.isFetching) {
       void query.fetchNextPage();
     }
   }
@@ -102,11 +106,12 @@ export const ActivityList = memo(function ActivityList(props: ActivityListProps)
         refreshControl={refreshControl}
         onEndReached={loadNextPage}
         ListHeaderComponent={
-          hasSummary ? (
-            <View style={styles.summary}>
-              <MonthSummaryCard currentMonth={currentMonth} />
-            </View>
-          ) : null
+          <Column style={styles.header}>
+            {query.isRefetchError && isOnline && (
+              <ErrorNotice error={query.error} onRetry={query.refetch} />
+            )}
+            {hasSummary && <MonthSummaryCard currentMonth={currentMonth} />}
+          </Column>
         }
         ListEmptyComponent={
           <View style={styles.section}>
@@ -115,14 +120,7 @@ export const ActivityList = memo(function ActivityList(props: ActivityListProps)
             </QueryState>
           </View>
         }
-        ListFooterComponent={
-          <View style={styles.section}>
-            {query.isFetchingNextPage && <SkeletonRows rowCount={1} />}
-            {query.isFetchNextPageError && !query.isFetching && (
-              <ErrorNotice error={query.error} onRetry={loadNextPage} />
-            )}
-          </View>
-        }
+        ListFooterComponent={<NextPageFooter query={query} />}
       />
     </View>
   );
@@ -132,6 +130,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   outdated: { opacity: DISABLED_OPACITY },
   row: { paddingHorizontal: spacing.xs, borderBottomWidth: StyleSheet.hairlineWidth },
-  summary: { paddingHorizontal: spacing.screen, paddingVertical: spacing.xs },
+  header: { paddingHorizontal: spacing.screen, paddingVertical: spacing.xs },
   section: { padding: spacing.screen },
 });

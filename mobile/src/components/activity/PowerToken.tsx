@@ -52,7 +52,7 @@ export function PowerToken({ transaction }: PowerTokenProps): ReactNode {
               style={styles.copyButton}
             />
           </Row>
-          <Text variant="section" selectable>
+          <Text variant="token" selectable>
             {formatPowerToken(value)}
           </Text>
         </View>

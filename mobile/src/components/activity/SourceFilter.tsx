@@ -24,7 +24,7 @@ export function SourceFilter({ source, onChange }: SourceFilterProps): ReactNode
   const cards = useHomeSummary().data?.cards ?? [];
   return (
     <ChoiceFilter
-      name={t('activity.fields.source')}
+      name={t('activity.filters.source')}
       options={[
         { id: 'rail', title: t('activity.sources.rail') },
         ...cards.map((card) => ({

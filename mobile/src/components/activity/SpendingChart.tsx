@@ -1,6 +1,6 @@
 import { formatNaira, type MonthSummary } from '@aljihu/contracts';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { radii, spacing } from '../../constants/theme';
 import { Column, Row, Text, useTheme } from '../ui';
@@ -44,9 +44,14 @@ export function SpendingChart({ summary: { spending, spentKobo } }: SpendingChar
         </Svg>
       </View>
       {segments.length > 0 && (
-        <View style={styles.legend}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.legend}
+          contentContainerStyle={styles.legendContent}
+        >
           {segments.map(({ type, totalKobo, color }) => (
-            <View key={type} accessible style={styles.legendItem}>
+            <View key={type} accessible>
               <Row gap="xs">
                 <View style={[styles.swatch, { backgroundColor: color }]} />
                 <Text variant="caption" color="textSecondary">
@@ -56,7 +61,7 @@ export function SpendingChart({ summary: { spending, spentKobo } }: SpendingChar
               <Text variant="label">{formatNaira(totalKobo)}</Text>
             </View>
           ))}
-        </View>
+        </ScrollView>
       )}
     </Column>
   );
@@ -64,7 +69,7 @@ export function SpendingChart({ summary: { spending, spentKobo } }: SpendingChar
 
 const styles = StyleSheet.create({
   bar: { borderRadius: radii.round, overflow: 'hidden' },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
-  legendItem: { minWidth: 104, paddingRight: spacing.sm },
+  legend: { marginHorizontal: -spacing.lg },
+  legendContent: { gap: spacing.xl, paddingHorizontal: spacing.lg },
   swatch: { width: spacing.sm, height: spacing.sm, borderRadius: radii.round },
 });

@@ -11,7 +11,7 @@ interface AvatarProps {
 const AVATAR_TONES: Tone[] = ['info', 'success', 'violet', 'pending', 'teal', 'pink'];
 
 function getInitials(name: string): string {
-  const words = name.normalize('NFC').match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu) ?? [];
+  const words = name.normalize('NFC').match(/[^\s()&.,+-]+/g) ?? [];
   const letters = words.length === 1 ? [...words.join('')] : words.map(([letter]) => letter);
   return letters.slice(0, 2).join('').toUpperCase();
 }

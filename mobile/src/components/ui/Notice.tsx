@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing } from '../../constants/theme';
+import { radii, spacing, TONE_BORDER_ALPHA } from '../../constants/theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
@@ -28,7 +28,10 @@ export function Notice({
     <Row
       align="flex-start"
       gap="sm"
-      style={[styles.notice, { backgroundColor: colors[`${tone}Fill`] }]}
+      style={[
+        styles.notice,
+        { backgroundColor: colors[`${tone}Fill`], borderColor: colors[tone] + TONE_BORDER_ALPHA },
+      ]}
     >
       <Icon name={icon} color={tone} />
       <Column gap="sm" style={styles.content}>
@@ -51,7 +54,12 @@ export function Notice({
 }
 
 const styles = StyleSheet.create({
-  notice: { alignSelf: 'stretch', padding: spacing.md, borderRadius: radii.control },
+  notice: {
+    alignSelf: 'stretch',
+    padding: spacing.md,
+    borderWidth: 1,
+    borderRadius: radii.control,
+  },
   content: { flex: 1 },
   action: { alignSelf: 'flex-start' },
 });

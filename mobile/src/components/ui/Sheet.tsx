@@ -5,6 +5,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
@@ -59,22 +60,24 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactNo
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
+  // Sheets render above the whole stack, so one must hide while another screen covers its own.
+  const isVisible = useIsFocused() && isOpen;
 
   useEffect(() => {
-    if (isOpen === isPresentedRef.current) {
+    if (isVisible === isPresentedRef.current) {
       return;
     }
-    isPresentedRef.current = isOpen;
-    if (isOpen) {
+    isPresentedRef.current = isVisible;
+    if (isVisible) {
       Keyboard.dismiss();
       modalRef.current?.present();
     } else {
       modalRef.current?.dismiss();
     }
-  }, [isOpen]);
+  }, [isVisible]);
 
   useEffect(() => {
-    if (!isOpen || Platform.OS !== 'android') {
+    if (!isVisible || Platform.OS !== 'android') {
       return;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -82,7 +85,7 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactNo
       return true;
     });
     return () => subscription.remove();
-  }, [isOpen, onClose]);
+  }, [isVisible, onClose]);
 
   function handleDismiss(): void {
     if (isPresentedRef.current) {

@@ -20,6 +20,7 @@ export { IconButton } from './IconButton';
 export { IconCircle } from './IconCircle';
 export { ListGroup } from './ListGroup';
 export { ListRow } from './ListRow';
+export { NextPageFooter } from './NextPageFooter';
 export { Notice } from './Notice';
 export { PermissionNotice } from './PermissionNotice';
 export { PhoneField } from './PhoneField';
