@@ -1,0 +1,71 @@
+import { isBillKind, type Transaction } from '@aljihu/contracts';
+import {
+  skipToken,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
+import type { LiveActivityToken } from '../platform/Platform';
+import { usePlatform } from '../platform/usePlatform';
+import { useApi } from '../services/useApi';
+import { findCachedTransaction, storeTransaction } from './transactionCache';
+
+/** A payment whose Lock Screen status has not ended. The list is persisted, as the status is. */
+export interface LiveStatus {
+  transactionId: string;
+  /** True when the first answer was already final, so no pending state will start the status. */
+  isFinalAtStart: boolean;
+}
+
+const LIVE_STATUSES_QUERY_KEY = ['liveStatuses'];
+const TOKEN_REGISTRATION_RETRY_COUNT = 3;
+
+/** Every bill gets a Lock Screen status. Any other payment gets one only while it is pending. */
+export function addLiveStatus(queryClient: QueryClient, { id, type, status }: Transaction): void {
+  if (status === 'pending' || isBillKind(type)) {
+    queryClient.setQueryData<LiveStatus[]>(LIVE_STATUSES_QUERY_KEY, (statuses = []) => [
+      ...statuses.filter(({ transactionId }) => transactionId !== id),
+      { transactionId: id, isFinalAtStart: status !== 'pending' },
+    ]);
+  }
+}
+
+export function useLiveStatuses(): LiveStatus[] {
+  return (
+    useQuery<LiveStatus[]>({ queryKey: LIVE_STATUSES_QUERY_KEY, queryFn: skipToken }).data ?? []
+  );
+}
+
+export function useRemoveLiveStatus(): (transactionId: string) => void {
+  const queryClient = useQueryClient();
+  return (transactionId) => {
+    queryClient.setQueryData<LiveStatus[]>(LIVE_STATUSES_QUERY_KEY, (statuses) =>
+      statuses?.filter((status) => status.transactionId !== transactionId),
+    );
+  };
+}
+
+/** Gives the server each Live Activity's APNs token, so that it updates while the app is closed. */
+export function useLiveActivityRegistration(): void {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { liveActivity } = usePlatform();
+  const { mutate: registerToken } = useMutation({
+    mutationFn: ({ transactionId, token }: LiveActivityToken) =>
+      api.callWallet('registerLiveActivity', { transactionId, activityToken: token }),
+    retry: TOKEN_REGISTRATION_RETRY_COUNT,
+    onSuccess: (result) => storeTransaction(queryClient, result),
+  });
+
+  useEffect(
+    () =>
+      liveActivity.subscribeToToken((activityToken) => {
+        if (findCachedTransaction(queryClient, activityToken.transactionId)?.status === 'pending') {
+          registerToken(activityToken);
+        }
+      }),
+    [liveActivity, queryClient, registerToken],
+  );
+}
