@@ -7,7 +7,9 @@ const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 const SIGNAL_EXIT_CODE_BASE = 128;
 
 /** Runs main, and stops its processes when it settles, a service exits or a stop signal arrives. */
-export async function runCommand(main: (processes: ProcessGroup) => Promise<void>): Promise<never> {
+export async function runCommand(
+  main: (processes: ProcessGroup) => Promise<void> | void,
+): Promise<never> {
   Object.assign(process.env, LOOPBACK_ENVIRONMENT);
   let processes: ProcessGroup | undefined;
 
@@ -17,7 +19,7 @@ export async function runCommand(main: (processes: ProcessGroup) => Promise<void
     }
     process.on('uncaughtException', reject);
     processes = new ProcessGroup(reject);
-    main(processes).then(() => resolve(0), reject);
+    Promise.resolve(main(processes)).then(() => resolve(0), reject);
   }).catch((error: unknown) => {
     console.error(error instanceof CommandError ? error.message : error);
     return 1;

@@ -2,12 +2,14 @@ import { FUNCTIONS_REGION } from '@aljihu/contracts';
 import { formatError } from '@aljihu/functions/src/api/formatError';
 import { createFunctions, type ScheduledJobName } from '@aljihu/functions/src/createFunctions';
 import type { Dependencies } from '@aljihu/functions/src/dependencies';
+import { memoizeResult } from '@aljihu/functions/src/memoizeResult';
 import { pollTransaction } from '@aljihu/functions/src/payments/pollTransaction';
 import { onRequest } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import { DEV_PROJECT_ID, SANDBOX_URL } from '../environment/addresses';
 import { createSandboxClient } from '../sandbox/sandboxClient';
 import { connectDevServices } from './connectDevServices';
+import { createBaselineCallables } from './createBaselineCallables';
 import { createInboxPushSender } from './createInboxPushSender';
 
 // A Node timer can fire slightly early, and a poll that runs before nextPollAt does nothing.
@@ -38,10 +40,15 @@ function createDevDependencies(): Dependencies {
   return dependencies;
 }
 
-const functions = createFunctions(createDevDependencies);
+const getDependencies = memoizeResult(createDevDependencies);
+const functions = createFunctions(getDependencies);
 
 export const { handleAuthCall, handleWalletCall, handleSupportCall, handlePartnerRequest } =
   functions;
+
+export const { readBaselineDocument, runBaselineTransaction } = createBaselineCallables(
+  () => getDependencies().database.firestore,
+);
 
 /** The emulator never fires onSchedule, so startBackendServices requests this on each schedule. */
 export const runScheduledJob = onRequest(

@@ -13,7 +13,12 @@ import { DEV_PORTS, DEV_PROJECT_ID, LOOPBACK_HOST, SANDBOX_URL } from '../enviro
 import { createSandboxClient } from '../sandbox/sandboxClient';
 import type { Backend, Connection } from './Backend';
 
-function createEmulatorConnection(): Connection {
+interface EmulatorConnection extends Connection {
+  /** It also reaches the callables that only the development entry point exports. */
+  callFunction: (name: string, request: unknown) => Promise<unknown>;
+}
+
+export function createEmulatorConnection(): EmulatorConnection {
   const app = initializeApp({ projectId: DEV_PROJECT_ID, apiKey: 'emulator' }, randomUUID());
   const auth = initializeAuth(app, { persistence: inMemoryPersistence });
   connectAuthEmulator(auth, `http://${LOOPBACK_HOST}:${DEV_PORTS.auth}`, { disableWarnings: true });
