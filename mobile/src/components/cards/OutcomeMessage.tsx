@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column, StatusMark, Text, type StatusTone } from '../ui';
+
+interface OutcomeMessageProps {
+  tone: StatusTone;
+  title: string;
+  message: string;
+}
+
+/** Fills the free height, so that the controls after it sit at the bottom of the screen. */
+export function OutcomeMessage({ tone, title, message }: OutcomeMessageProps): ReactNode {
+  return (
+    <Column justify="center" aria-live="polite" style={styles.container}>
+      <StatusMark tone={tone} />
+      <Text variant="headline" align="center" accessibilityRole="header">
+        {title}
+      </Text>
+      <Text color="textSecondary" align="center">
+        {message}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+});
