@@ -94,7 +94,7 @@ export const themes: Record<Theme['colorScheme'], Theme> = {
 /** Diagonal gradients that carry the `onNavy` colours. */
 export const gradients = {
   navy: ['#0D1B3E', '#162544', '#0F172A'],
-  green: ['#064E3B', '#065F46', '#052E16'],
+  green: ['#064E3B', '#065740', '#052E16'],
   blue: ['#1E3A8A', '#1E40AF', '#172554'],
   plum: ['#4C1D95', '#581C87', '#2E1065'],
   slate: ['#334155', '#3B4A60', '#1E293B'],
@@ -112,6 +112,7 @@ export const sizes = {
   rowIcon: 40,
   mark: 72,
   tabBar: 60,
+  cardTile: 196,
   icon: 20,
   iconSmall: 16,
   iconLarge: 24,

@@ -1,0 +1,86 @@
+import { buildTransaction } from '../testing/buildTransaction';
+import { createQueryClient } from './createQueryClient';
+import {
+  activityQueryKey,
+  activitySearchQueryKey,
+  homeQueryKey,
+  storeTransaction,
+} from './transactionCache';
+
+const SEARCH_QUERY_KEY = [...activitySearchQueryKey, { searchText: 'ada' }];
+const BALANCES = { railKobo: 700, points: 5 };
+const pending = buildTransaction({ id: 'pending', status: 'pending', version: 2, createdAt: 2000 });
+
+/** Home, Activity and a search each hold `pending`, and older pages are not loaded. */
+function createCacheFixture() {
+  const queryClient = createQueryClient();
+  const list = { pages: [{ transactions: [pending], nextCursor: pending }], pageParams: [null] };
+  queryClient.setQueryData(activityQueryKey, list);
+  queryClient.setQueryData(SEARCH_QUERY_KEY, list);
+  queryClient.setQueryData(homeQueryKey, {
+    balances: { railKobo: 0, points: 0 },
+    latestTransactions: [pending],
+    pendingTransactions: [pending],
+    repeatChips: [],
+  });
+  return {
+    storeResponse: (fields) =>
+      storeTransaction(queryClient, { transaction: buildTransaction(fields), balances: BALANCES }),
+    getHome: () => queryClient.getQueryData(homeQueryKey),
+    getList: (queryKey = activityQueryKey) =>
+      queryClient.getQueryData(queryKey).pages[0].transactions,
+  };
+}
+
+test('a new payment leads Home and Activity', () => {
+  const { storeResponse, getHome, getList } = createCacheFixture();
+
+  storeResponse({ id: 'new', createdAt: 3000 });
+
+  expect(getHome()).toMatchObject({
+    balances: BALANCES,
+    latestTransactions: [{ id: 'new' }, pending],
+  });
+  expect(getList()).toMatchObject([{ id: 'new' }, pending]);
+});
+
+test('a new payment is not added to search results', () => {
+  const { storeResponse, getList } = createCacheFixture();
+
+  storeResponse({ id: 'new', createdAt: 3000 });
+
+  expect(getList(SEARCH_QUERY_KEY)).toEqual([pending]);
+});
+
+test('a settled payment changes in every list, and is no longer pending on Home', () => {
+  const { storeResponse, getHome, getList } = createCacheFixture();
+
+  const settled = storeResponse({ ...pending, status: 'success', version: 3 });
+
+  expect(getHome()).toMatchObject({ pendingTransactions: [], latestTransactions: [settled] });
+  expect([getList(), getList(SEARCH_QUERY_KEY)]).toEqual([[settled], [settled]]);
+});
+
+test('an overtaken response changes nothing', () => {
+  const { storeResponse, getHome } = createCacheFixture();
+  const home = getHome();
+
+  expect(storeResponse({ ...pending, version: 1 })).toEqual(pending);
+  expect(getHome()).toBe(home);
+});
+
+test('a Transaction older than the loaded pages leaves no gap in Activity', () => {
+  const { storeResponse, getList } = createCacheFixture();
+
+  storeResponse({ id: 'old', createdAt: 1000 });
+
+  expect(getList()).toEqual([pending]);
+});
+
+test('a successful purchase adds its repeat chip', () => {
+  const { storeResponse, getHome } = createCacheFixture();
+
+  storeResponse({ type: 'airtime', target: '+2348031234567' });
+
+  expect(getHome().repeatChips).toMatchObject([{ type: 'airtime', target: '+2348031234567' }]);
+});
