@@ -7,8 +7,8 @@ import { usePlatform } from '../platform/usePlatform';
 import { hasErrorCode } from '../services/hasErrorCode';
 import { PromptError } from '../services/PromptError';
 import { useApi } from '../services/useApi';
-import { invalidateCardQueries, storeCard } from './cards';
-import { storeTransaction } from './transactionCache';
+import { invalidateCardQueries, useStoreCard } from './cards';
+import { useStorePaymentResult } from './transactions';
 
 const RESOLUTION_RETRY_DELAY_MS = 3 * SECOND_MS;
 
@@ -54,6 +54,8 @@ function canRepeatStep(error: Error): boolean {
 function useStepRunner(feeKobo: number): (step: RunnableStep) => Promise<AddCardStep> {
   const api = useApi();
   const queryClient = useQueryClient();
+  const storeCard = useStoreCard();
+  const storePaymentResult = useStorePaymentResult();
   const { browser } = usePlatform();
   const { t } = useTranslation();
 
@@ -64,9 +66,9 @@ function useStepRunner(feeKobo: number): (step: RunnableStep) => Promise<AddCard
     });
     try {
       const result = await api.callSensitive('addCard', { formId, feeKobo }, { promptMessage });
-      storeTransaction(queryClient, result);
+      storePaymentResult(result);
       if (result.card) {
-        storeCard(queryClient, result.card);
+        storeCard(result.card);
       } else {
         invalidateCardQueries(queryClient);
       }

@@ -21,17 +21,17 @@ import { homeQueryKey } from './transactionCache';
 export type CardList = OperationOutput<'listCards'>;
 export type CardMutation<Variables = void> = UseMutationResult<Card, Error, Variables>;
 
-const CARDS_QUERY_KEY = ['cards'];
-export const CARD_LIMITS_QUERY_KEY = ['cardLimits'];
+export const cardsQueryKey = ['cards'];
+export const cardLimitsQueryKey = ['cardLimits'];
 
 /** The server derives these queries from the cards and the tier. */
 export function invalidateLimitQueries(queryClient: QueryClient): void {
-  void queryClient.invalidateQueries({ queryKey: CARD_LIMITS_QUERY_KEY });
+  void queryClient.invalidateQueries({ queryKey: cardLimitsQueryKey });
   void queryClient.invalidateQueries({ queryKey: ['paymentOptions'] });
 }
 
 export function invalidateCardQueries(queryClient: QueryClient): void {
-  void queryClient.invalidateQueries({ queryKey: CARDS_QUERY_KEY });
+  void queryClient.invalidateQueries({ queryKey: cardsQueryKey });
   void queryClient.invalidateQueries({ queryKey: homeQueryKey });
   invalidateLimitQueries(queryClient);
 }
@@ -39,10 +39,10 @@ export function invalidateCardQueries(queryClient: QueryClient): void {
 function updateCachedCards(queryClient: QueryClient, updateCards: (cards: Card[]) => Card[]): void {
   // A list that is already in flight predates the change, and would undo it.
   void queryClient.cancelQueries({
-    queryKey: CARDS_QUERY_KEY,
+    queryKey: cardsQueryKey,
     predicate: ({ state }) => state.data !== undefined,
   });
-  for (const queryKey of [CARDS_QUERY_KEY, homeQueryKey]) {
+  for (const queryKey of [cardsQueryKey, homeQueryKey]) {
     queryClient.setQueryData<CardList | HomeSummary>(
       queryKey,
       (data) => data && { ...data, cards: updateCards(data.cards) },
@@ -51,12 +51,14 @@ function updateCachedCards(queryClient: QueryClient, updateCards: (cards: Card[]
   invalidateLimitQueries(queryClient);
 }
 
-export function storeCard(queryClient: QueryClient, card: Card): void {
-  updateCachedCards(queryClient, (cards) =>
-    [...cards.filter(({ id }) => id !== card.id), card].sort(
-      (first, second) => first.addedAt - second.addedAt,
-    ),
-  );
+export function useStoreCard(): (card: Card) => void {
+  const queryClient = useQueryClient();
+  return (card) =>
+    updateCachedCards(queryClient, (cards) =>
+      [...cards.filter(({ id }) => id !== card.id), card].sort(
+        (first, second) => first.addedAt - second.addedAt,
+      ),
+    );
 }
 
 /** A refusal can mean that the cache is stale, and a lost response can hide a change. */
@@ -68,16 +70,17 @@ function refreshAfterError(queryClient: QueryClient, error: Error): void {
 
 export function useCards(): UseQueryResult<CardList> {
   const api = useApi();
-  return useQuery({ queryKey: CARDS_QUERY_KEY, queryFn: () => api.callWallet('listCards', {}) });
+  return useQuery({ queryKey: cardsQueryKey, queryFn: () => api.callWallet('listCards', {}) });
 }
 
 export function useCardMutation<Variables = void>(
   sendRequest: (variables: Variables) => Promise<{ card: Card }>,
 ): CardMutation<Variables> {
   const queryClient = useQueryClient();
+  const storeCard = useStoreCard();
   return useMutation({
     mutationFn: async (variables: Variables) => (await sendRequest(variables)).card,
-    onSuccess: (card) => storeCard(queryClient, card),
+    onSuccess: storeCard,
     onError: (error) => refreshAfterError(queryClient, error),
   });
 }

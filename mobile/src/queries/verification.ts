@@ -12,7 +12,7 @@ import { invalidateLimitQueries } from './cards';
 import { PROFILE_QUERY_KEY } from './profile';
 import { homeQueryKey } from './transactionCache';
 
-const VERIFICATION_QUERY_KEY = ['verification'];
+const verificationQueryKey = ['verification'];
 const PENDING_POLL_INTERVAL_MS = 5 * SECOND_MS;
 const UPLOAD_TIMEOUT_MS = 60 * SECOND_MS;
 
@@ -34,7 +34,7 @@ export function useVerification(): UseQueryResult<Verification> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useQuery({
-    queryKey: VERIFICATION_QUERY_KEY,
+    queryKey: verificationQueryKey,
     async queryFn() {
       const verification = await api.callWallet('getVerification', {});
       storeKycStatus(queryClient, verification);
@@ -58,10 +58,10 @@ export function useSubmitVerification(): UseMutationResult<
     mutationFn: (input) =>
       api.callWallet('submitVerification', input, { timeoutMs: UPLOAD_TIMEOUT_MS }),
     onSuccess(verification) {
-      queryClient.setQueryData(VERIFICATION_QUERY_KEY, verification);
+      queryClient.setQueryData(verificationQueryKey, verification);
       storeKycStatus(queryClient, verification);
     },
     // The check may have run with its response lost.
-    onError: () => void queryClient.invalidateQueries({ queryKey: VERIFICATION_QUERY_KEY }),
+    onError: () => void queryClient.invalidateQueries({ queryKey: verificationQueryKey }),
   });
 }

@@ -21,12 +21,13 @@ import {
   Text,
   useToast,
 } from '../ui';
+import type { RefreshHandler } from '../ui/usePullToRefresh';
 import { UsageMeter } from './UsageMeter';
 import { useCardLimitsForm } from './useCardLimitsForm';
 
 interface CardLimitsEditorProps {
   summary: CardLimitsSummary;
-  onRefresh: () => Promise<unknown>;
+  onRefresh: RefreshHandler;
 }
 
 export function CardLimitsEditor({ summary, onRefresh }: CardLimitsEditorProps): ReactNode {
