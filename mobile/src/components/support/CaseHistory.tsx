@@ -1,0 +1,26 @@
+import type { Dispute } from '@aljihu/contracts';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDateFormats } from '../../i18n/useDateFormats';
+import { Timeline } from '../activity/Timeline';
+import { Section, Surface } from '../ui';
+import { CASE_APPEARANCE } from './caseAppearance';
+
+export function CaseHistory({ history }: Pick<Dispute, 'history'>): ReactNode {
+  const { t } = useTranslation();
+  const { formatDateTime } = useDateFormats();
+  const steps = history.map(({ status, message, createdAt }, index) => ({
+    title: t(`support.events.${index === 0 ? 'reported' : status}`),
+    caption: formatDateTime(createdAt),
+    tone: CASE_APPEARANCE[status].tone,
+    message,
+  }));
+
+  return (
+    <Section title={t('support.case.history')}>
+      <Surface>
+        <Timeline steps={steps} />
+      </Surface>
+    </Section>
+  );
+}

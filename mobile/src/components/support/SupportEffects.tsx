@@ -1,0 +1,6 @@
+import { useRefreshDisputesOnPush } from '../../queries/disputes';
+
+export function SupportEffects(): null {
+  useRefreshDisputesOnPush();
+  return null;
+}
