@@ -14,7 +14,7 @@ const MAX_REDEEMED_POINTS = 10_000_000;
 export const bankCodeSchema = z.string().regex(/^\d{6}$/);
 export const billerSlugSchema = z.string().regex(/^[a-z0-9][a-z0-9-]{0,31}$/);
 export const customerIdSchema = z.string().regex(CUSTOMER_ID_PATTERN);
-const planIdSchema = z.string().regex(/^[\w.-]{1,64}$/);
+export const planIdSchema = z.string().regex(/^[\w.-]{1,64}$/);
 
 const paymentSourceSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('rail') }),

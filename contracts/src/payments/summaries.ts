@@ -9,6 +9,7 @@ export const homeSummarySchema = z.object({
   profile: profileSchema,
   balances: balancesSchema,
   pointValueKobo: koboSchema,
+  cardFeeKobo: koboSchema,
   cards: z.array(cardSchema),
   /** These three lists are newest first. latestTransactions can include pending ones. */
   repeatChips: z.array(repeatChipSchema),

@@ -33,12 +33,13 @@ export async function getHomeSummary(
     latestQuery.where('status', '==', 'pending').get(),
     loadActiveDevices(context, userId),
   ]);
-  const { pointValueKobo, isScanPayEnabled } = applySettingsDefaults(storedSettings);
+  const { pointValueKobo, cardFeeKobo, isScanPayEnabled } = applySettingsDefaults(storedSettings);
 
   return {
     profile: requireDocument(user, `users/${userId}`),
     balances: getBalances(wallet),
     pointValueKobo,
+    cardFeeKobo,
     cards,
     repeatChips: wallet.shortcuts.repeatChips.slice(0, MAX_HOME_CHIP_COUNT),
     pendingTransactions: pending.docs.map((snapshot) => snapshot.data()),
