@@ -1,20 +1,28 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import type { Query, Transaction } from 'firebase-admin/firestore';
 import type { DeviceDocument } from '../database/accessCollections';
 import type { Dependencies } from '../dependencies';
 
-/** Returns the devices of userId that are trusted or have an unexpired approval request. */
+/** Selects the devices of userId that have an unexpired approval request. */
+export function getPendingDevicesQuery(
+  { database, clock }: Pick<Dependencies, 'database' | 'clock'>,
+  userId: string,
+): Query<DeviceDocument, DeviceDocument> {
+  return database.devices
+    .where('userId', '==', userId)
+    .where('status', '==', 'pending')
+    .where('approval.expiresAt', '>', clock.now())
+    .orderBy('approval.expiresAt', 'desc');
+}
+
+/** Returns the trusted devices of userId, and then the pending ones. */
 export async function loadActiveDevices(
-  { database, clock }: Dependencies,
+  dependencies: Dependencies,
   userId: string,
   firestoreTransaction?: Transaction,
 ): Promise<DeviceDocument[]> {
-  const userDevices = database.devices.where('userId', '==', userId);
   const queries = [
-    userDevices.where('status', '==', 'trusted'),
-    userDevices
-      .where('status', '==', 'pending')
-      .where('approval.expiresAt', '>', clock.now())
-      .orderBy('approval.expiresAt', 'desc'),
+    dependencies.database.devices.where('userId', '==', userId).where('status', '==', 'trusted'),
+    getPendingDevicesQuery(dependencies, userId),
   ];
   const results = await Promise.all(
     queries.map((query) => firestoreTransaction?.get(query) ?? query.get()),

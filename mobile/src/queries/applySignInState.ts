@@ -11,9 +11,9 @@ export async function applySignInState(
     await cacheStorage.setItem(PENDING_DEVICE_STORAGE_KEY, state.deviceId);
     return;
   }
-  await cacheStorage.removeItem(PENDING_DEVICE_STORAGE_KEY);
   if (state.status === 'trusted') {
     preferencesStore.getState().setLanguage(state.profile.language);
     await sessionStore.getState().startSession(state.customToken, { isFirstRun: state.isNewUser });
   }
+  await cacheStorage.removeItem(PENDING_DEVICE_STORAGE_KEY);
 }

@@ -5,8 +5,8 @@ import { usePlatform } from '../platform/usePlatform';
 import { RECOVERY_METHOD_STORAGE_KEY } from '../services/accessStorageKeys';
 import { useApi } from '../services/useApi';
 import { useAccountLanguage } from './accountLanguage';
-import { DEVICES_QUERY_KEY } from './devices';
-import { PROFILE_MUTATION_SCOPE, PROFILE_QUERY_KEY } from './profile';
+import { storeDevices } from './devices';
+import { PROFILE_MUTATION_SCOPE, storeProfile } from './profile';
 
 const SECURITY_ALERT_URL = 'aljihu://devices';
 
@@ -24,8 +24,8 @@ export function useDeviceSync(): void {
     scope: PROFILE_MUTATION_SCOPE,
     mutationFn: (input: OperationInput<'syncDevice'>) => api.callWallet('syncDevice', input),
     onSuccess({ profile, devices }) {
-      queryClient.setQueryData(PROFILE_QUERY_KEY, profile);
-      queryClient.setQueryData(DEVICES_QUERY_KEY, devices);
+      storeProfile(queryClient, profile);
+      storeDevices(queryClient, devices);
       // Awaiting it would deadlock: it can start a mutation of the same scope.
       void reconcileLanguage(profile);
       return secureStorage.setItem(RECOVERY_METHOD_STORAGE_KEY, profile.recoveryMethod);

@@ -1,8 +1,9 @@
-import type { Device } from '@aljihu/contracts';
+import type { Device, HomeSummary } from '@aljihu/contracts';
 import {
   useMutation,
   useQuery,
   useQueryClient,
+  type QueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -10,10 +11,28 @@ import { useTranslation } from 'react-i18next';
 import { PromptError } from '../services/PromptError';
 import { useApi } from '../services/useApi';
 import { useSession } from '../store/sessionStore';
+import { homeQueryKey } from './transactionCache';
 
-export const DEVICES_QUERY_KEY = ['devices'];
+const DEVICES_QUERY_KEY = ['devices'];
 
 type DeviceMutation = UseMutationResult<{ devices: Device[] }, Error, Device>;
+
+function joinDeviceIds(devices: { id: string }[]): string {
+  return devices
+    .map(({ id }) => id)
+    .sort()
+    .join();
+}
+
+/** Also refreshes Home when it lists other requests. Writing to it would re-date its balance. */
+export function storeDevices(queryClient: QueryClient, devices: Device[]): void {
+  queryClient.setQueryData(DEVICES_QUERY_KEY, devices);
+  const home = queryClient.getQueryData<HomeSummary>(homeQueryKey);
+  const pendingDevices = devices.filter((device) => device.status === 'pending');
+  if (home && joinDeviceIds(home.pendingDevices) !== joinDeviceIds(pendingDevices)) {
+    void queryClient.invalidateQueries({ queryKey: homeQueryKey });
+  }
+}
 
 /** With isCacheOnly the hook makes no request, and follows what other calls store. */
 export function useDevices({ isCacheOnly = false } = {}): UseQueryResult<Device[]> {
@@ -34,7 +53,7 @@ function useDeviceMutation(
   const { refetch } = useDevices({ isCacheOnly: true });
   return useMutation({
     mutationFn,
-    onSuccess: ({ devices }) => queryClient.setQueryData(DEVICES_QUERY_KEY, devices),
+    onSuccess: ({ devices }) => storeDevices(queryClient, devices),
     onError(error) {
       // The request may have expired, or the call may have succeeded with its response lost.
       if (!(error instanceof PromptError)) {

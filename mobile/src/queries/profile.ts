@@ -1,17 +1,28 @@
-import type { OperationInput, Profile } from '@aljihu/contracts';
+import type { HomeSummary, OperationInput, Profile } from '@aljihu/contracts';
 import {
   useMutation,
   useQuery,
   useQueryClient,
+  type QueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useApi } from '../services/useApi';
+import { homeQueryKey } from './transactionCache';
 
 export const PROFILE_QUERY_KEY = ['profile'];
 
 /** Mutations of one scope run in order, so an older profile cannot overwrite a newer one. */
 export const PROFILE_MUTATION_SCOPE = { id: 'profile' };
+
+/** Also refreshes Home when its greeting holds another name. */
+export function storeProfile(queryClient: QueryClient, profile: Profile): void {
+  queryClient.setQueryData(PROFILE_QUERY_KEY, profile);
+  const home = queryClient.getQueryData<HomeSummary>(homeQueryKey);
+  if (home && home.profile.name !== profile.name) {
+    void queryClient.invalidateQueries({ queryKey: homeQueryKey });
+  }
+}
 
 export function useProfile(): UseQueryResult<Profile> {
   const api = useApi();
@@ -31,6 +42,6 @@ export function useUpdateProfile(): UseMutationResult<
   return useMutation({
     scope: PROFILE_MUTATION_SCOPE,
     mutationFn: async (changes) => (await api.callWallet('updateProfile', changes)).profile,
-    onSuccess: (profile) => queryClient.setQueryData(PROFILE_QUERY_KEY, profile),
+    onSuccess: (profile) => storeProfile(queryClient, profile),
   });
 }

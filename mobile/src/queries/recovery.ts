@@ -12,7 +12,7 @@ import { useRuntime } from '../runtime/useRuntime';
 import { RECOVERY_METHOD_STORAGE_KEY } from '../services/accessStorageKeys';
 import { useApi } from '../services/useApi';
 import { applySignInState } from './applySignInState';
-import { PROFILE_QUERY_KEY } from './profile';
+import { storeProfile } from './profile';
 
 const RECOVERY_QUERY_KEY = ['recovery'];
 
@@ -52,12 +52,14 @@ export function useSetRecoveryMethod(): UseMutationResult<
       api.callSensitive('setRecoveryMethod', input, { promptMessage: t('access.recovery.prompt') }),
     async onSuccess({ recovery, profile }) {
       queryClient.setQueryData(RECOVERY_QUERY_KEY, recovery);
-      queryClient.setQueryData(PROFILE_QUERY_KEY, profile);
+      storeProfile(queryClient, profile);
       // The server has saved the method, so a storage failure must not be shown as a failed save.
       await secureStorage
         .setItem(RECOVERY_METHOD_STORAGE_KEY, recovery.method)
         .catch(crashReporter.captureError);
     },
+    // The save may have succeeded with its response lost.
+    onError: () => void queryClient.invalidateQueries({ queryKey: RECOVERY_QUERY_KEY }),
   });
 }
 

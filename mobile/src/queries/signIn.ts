@@ -17,6 +17,7 @@ import { useLanguage } from '../i18n/useLanguage';
 import { usePlatform } from '../platform/usePlatform';
 import { useRuntime } from '../runtime/useRuntime';
 import { PENDING_DEVICE_STORAGE_KEY } from '../services/accessStorageKeys';
+import type { ApiClient } from '../services/apiClient';
 import { hasErrorCode } from '../services/hasErrorCode';
 import { useApi } from '../services/useApi';
 import { useSession } from '../store/sessionStore';
@@ -79,6 +80,18 @@ export function useStoredPendingDeviceId(): string | null {
   return data;
 }
 
+async function fetchApprovalStatus(api: ApiClient, deviceId: string): Promise<SignInState> {
+  try {
+    return await api.callAuth('getApprovalStatus', { deviceId });
+  } catch (error) {
+    // A stored request is not found once this phone has replaced the key that made it.
+    if (hasErrorCode(error, 'not_found')) {
+      return { status: 'expired' };
+    }
+    throw error;
+  }
+}
+
 function getPollIntervalMs(state: SignInState | undefined): number | false {
   if (state && state.status !== 'pending') {
     return false;
@@ -95,7 +108,7 @@ export function useApprovalStatus(
   return useQuery({
     queryKey: getApprovalQueryKey(deviceId),
     async queryFn() {
-      const state = await runtime.api.callAuth('getApprovalStatus', { deviceId });
+      const state = await fetchApprovalStatus(runtime.api, deviceId);
       await applySignInState(runtime, state);
       return state;
     },

@@ -40,7 +40,7 @@ export function AccountSettings({
       <Section title={t('access.settings.security')}>
         <ListGroup>
           <ListRow
-            icon="phone-portrait"
+            icon="phone-portrait-outline"
             tone={hasPendingDevice ? 'pending' : 'info'}
             title={t('access.devices.title')}
             subtitle={hasPendingDevice ? t('access.devices.pending') : null}

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNotificationPermission } from '../../queries/notificationPermission';
+import { usePermission } from '../../queries/permissions';
 import { Notice, PermissionNotice } from '../ui';
 
 /** Shows nothing once notifications are allowed. */
 export function NotificationPermissionNotice(): ReactNode {
   const { t } = useTranslation();
-  const { status, requestPermission } = useNotificationPermission();
+  const { status, requestPermission } = usePermission('notifications');
 
   if (status === 'denied') {
     return <PermissionNotice permission="notifications" />;

@@ -1,11 +1,11 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { splitPhraseWords, type NewRecoveryPhrase } from '../../services/recoveryPhrase';
 import { Button, ErrorNotice, Screen, SecretContent, TextField } from '../ui';
 import { Introduction } from './Introduction';
 import { PHRASE_INPUT_PROPS } from './PhraseField';
-import { useSaveRecoveryMethod } from './useSaveRecoveryMethod';
+import { FINISH_SETUP_ACTION, useSaveRecoveryMethod } from './useSaveRecoveryMethod';
 
 interface PhraseCheckFormProps {
   phrase: NewRecoveryPhrase;
@@ -20,11 +20,19 @@ export function PhraseCheckForm({
   onBack,
 }: PhraseCheckFormProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const saving = useSaveRecoveryMethod();
   const [answers, setAnswers] = useState<Record<number, string>>({});
   const [wrongIndexes, setWrongIndexes] = useState<number[]>([]);
+
   // Leaving the route would discard a phrase that the user has already written down.
-  usePreventRemove(!saving.isSuccess, onBack);
+  usePreventRemove(true, ({ data: { action } }) => {
+    if (action.payload === FINISH_SETUP_ACTION.payload) {
+      navigation.dispatch(action);
+    } else {
+      onBack();
+    }
+  });
 
   function handleChange(wordIndex: number, text: string): void {
     setAnswers({ ...answers, [wordIndex]: text });
@@ -37,7 +45,7 @@ export function PhraseCheckForm({
     );
     setWrongIndexes(mismatchedIndexes);
     if (mismatchedIndexes.length === 0) {
-      saving.mutate({ method: 'phrase', phrase: words.join(' ') });
+      saving.saveMethod({ method: 'phrase', phrase: words.join(' ') });
     }
   }
 

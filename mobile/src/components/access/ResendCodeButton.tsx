@@ -44,5 +44,5 @@ export function ResendCodeButton({ isLoading, onPress }: ResendCodeButtonProps):
 }
 
 const styles = StyleSheet.create({
-  countdown: { paddingVertical: spacing.md, fontVariant: ['tabular-nums'] },
+  countdown: { paddingVertical: spacing.md },
 });

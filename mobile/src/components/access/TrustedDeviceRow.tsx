@@ -19,7 +19,7 @@ export function TrustedDeviceRow({ device }: TrustedDeviceRowProps): ReactNode {
   return (
     <>
       <ListRow
-        icon="phone-portrait"
+        icon="phone-portrait-outline"
         tone={isCurrent ? 'success' : 'neutral'}
         title={name}
         subtitle={

@@ -1,30 +1,30 @@
-import { useEffect, useEffectEvent } from 'react';
+import type { OperationInput } from '@aljihu/contracts';
+import { StackActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
 import { useSetRecoveryMethod } from '../../queries/recovery';
 import { useToast } from '../ui';
 
-/** RecoverySetup and the screen of the chosen method. */
-const SETUP_SCREEN_COUNT = 2;
+interface RecoveryMethodSave {
+  error: Error | null;
+  isPending: boolean;
+  saveMethod: (input: OperationInput<'setRecoveryMethod'>) => void;
+}
+
+/** Closes the screen of the chosen method, and RecoverySetup below it. */
+export const FINISH_SETUP_ACTION = StackActions.pop(2);
 
 /** After a successful save, it returns to the screen that opened RecoverySetup. */
-export function useSaveRecoveryMethod(): ReturnType<typeof useSetRecoveryMethod> {
+export function useSaveRecoveryMethod(): RecoveryMethodSave {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { showSuccess } = useToast();
-  const saving = useSetRecoveryMethod();
+  const { mutate, error, isPending } = useSetRecoveryMethod();
 
-  const finishSetup = useEffectEvent(() => {
+  function finishSetup(): void {
     showSuccess(t('access.recovery.saved'));
-    navigation.pop(SETUP_SCREEN_COUNT);
-  });
+    navigation.dispatch(FINISH_SETUP_ACTION);
+  }
 
-  // An effect runs after the render that releases the screen's back guard; onSuccess runs before.
-  useEffect(() => {
-    if (saving.isSuccess) {
-      finishSetup();
-    }
-  }, [saving.isSuccess]);
-
-  return saving;
+  return { error, isPending, saveMethod: (input) => mutate(input, { onSuccess: finishSetup }) };
 }

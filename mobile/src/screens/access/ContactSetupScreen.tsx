@@ -15,7 +15,7 @@ export function ContactSetupScreen(): ReactNode {
   function handleSave(): void {
     const contactPhone = validateField();
     if (contactPhone) {
-      saving.mutate({ method: 'contact', contactPhone });
+      saving.saveMethod({ method: 'contact', contactPhone });
     }
   }
 

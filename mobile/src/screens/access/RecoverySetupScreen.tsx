@@ -2,7 +2,8 @@ import type { RecoveryStatus } from '@aljihu/contracts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Introduction } from '../../components/access/Introduction';
-import { ListGroup, ListRow, Notice, QueryState, Screen } from '../../components/ui';
+import { IconCircle, ListGroup, ListRow, Notice, QueryState, Screen } from '../../components/ui';
+import { sizes } from '../../constants/theme';
 import { useDateFormats } from '../../i18n/useDateFormats';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRecoveryStatus } from '../../queries/recovery';
@@ -26,6 +27,7 @@ export function RecoverySetupScreen({ navigation }: ScreenProps<'RecoverySetup'>
     const purpose = method === 'none' ? 'setUp' : 'change';
     return (
       <>
+        {method === 'none' && <IconCircle icon="shield-checkmark" tone="info" size={sizes.mark} />}
         {method !== 'none' && updatedAt !== null && (
           <Notice
             tone="success"

@@ -1,0 +1,116 @@
+import type { Page } from '@playwright/test';
+import type { Backend } from '../../harness/Backend';
+import { createPhoneNumber, createUser, readLatestCode } from '../../harness/builders/access';
+import type { Scenario } from '../Scenario';
+
+function pressButton(page: Page, name: string): Promise<void> {
+  return page.getByRole('button', { name }).click();
+}
+
+function fillField(page: Page, name: string, text: string): Promise<void> {
+  return page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+async function signIn(page: Page, backend: Backend, phoneNumber: string): Promise<void> {
+  await pressButton(page, 'Continue with phone number');
+  await fillField(page, 'Phone number', phoneNumber);
+  await pressButton(page, 'Send code');
+  await page.getByText('Enter the 6-digit code').waitFor();
+  await fillField(page, '6-digit code', await readLatestCode(backend, phoneNumber));
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'newAccount',
+    async run({ page, backend, openApp, captureScreen }) {
+      const phone = await openApp();
+      const phoneNumber = createPhoneNumber();
+      await page.getByText('All your cards').waitFor();
+      await captureScreen('welcome');
+
+      await pressButton(page, 'Continue with phone number');
+      await fillField(page, 'Phone number', '0803 123');
+      await pressButton(page, 'Send code');
+      await captureScreen('phoneError');
+
+      await fillField(page, 'Phone number', phoneNumber);
+      await pressButton(page, 'Send code');
+      await fillField(page, '6-digit code', '000000');
+      await page.getByText('Wrong or expired code').waitFor();
+      await captureScreen('codeRefused');
+
+      const restoreRequests = await phone.evaluateHandle(({ firebase }) =>
+        firebase.dropRequests('verifySignInCode'),
+      );
+      await fillField(page, '6-digit code', await readLatestCode(backend, phoneNumber));
+      await page.getByText('Your code is still valid').waitFor();
+      await captureScreen('codeUnanswered');
+
+      await restoreRequests.evaluate((restore) => restore());
+      await pressButton(page, 'Try again');
+      await page.getByText('Choose your language').waitFor();
+      await captureScreen('firstRun');
+    },
+  },
+  {
+    name: 'newDevice',
+    async run({ page, backend, openApp, captureScreen }) {
+      const user = await createUser(backend);
+      await openApp();
+      await signIn(page, backend, user.phoneNumber);
+      await page.getByText('Waiting for approval').waitFor();
+      await captureScreen('pending');
+
+      await pressButton(page, 'Ask support');
+      await fillField(page, 'Your message', 'My old phone fell in water.');
+      await captureScreen('escalation');
+
+      await pressButton(page, 'Send to support');
+      await page.getByText('Support has your request').waitFor();
+      await captureScreen('escalated');
+
+      await pressButton(page, 'Use my recovery phrase');
+      await fillField(page, 'Your 12 words', `${user.recoveryPhrase}x`);
+      await pressButton(page, 'Recover my account');
+      await captureScreen('phraseRecovery');
+    },
+  },
+  {
+    name: 'contactRecovery',
+    async run({ page, backend, openApp, captureScreen }) {
+      const user = await createUser(backend, { recoveryMethod: 'contact' });
+      await openApp();
+      await signIn(page, backend, user.phoneNumber);
+      await pressButton(page, 'Use my trusted contact');
+      await page.getByText('Call them and ask for it').waitFor();
+      await captureScreen('contactRecovery');
+
+      const { devices } = await user.client.listDevices({});
+      for (const { id } of devices.filter((device) => device.status === 'pending')) {
+        await user.client.rejectDevice({ deviceId: id });
+      }
+      await pressButton(page, 'Back');
+      await page.getByText('This request was rejected').waitFor();
+      await captureScreen('rejected');
+    },
+  },
+  {
+    name: 'accountLock',
+    async run({ page, backend, openApp, captureScreen }) {
+      const user = await createUser(backend);
+      await user.client.revokeDevice({ deviceId: user.deviceId });
+      await openApp({ user });
+      await page.getByText("If you didn't expect this").waitFor();
+      await captureScreen('revoked');
+
+      await pressButton(page, 'Lost your phone?');
+      await fillField(page, "Your account's phone number", user.phoneNumber);
+      await fillField(page, 'Your 12 words', user.recoveryPhrase);
+      await captureScreen('accountLock');
+
+      await pressButton(page, 'Lock my account');
+      await page.getByText('Your account is locked').waitFor();
+      await captureScreen('accountLocked');
+    },
+  },
+];
