@@ -3,11 +3,19 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../services/useApi';
 import { homeQueryKey } from './transactionCache';
 
-export function useHomeSummary({ isCacheOnly = false } = {}): UseQueryResult<HomeSummary> {
+interface LoadedHomeSummary extends HomeSummary {
+  /** The age of the balances. dataUpdatedAt also advances when a card or the profile is patched in. */
+  loadedAt: number;
+}
+
+export function useHomeSummary({ isCacheOnly = false } = {}): UseQueryResult<LoadedHomeSummary> {
   const api = useApi();
   return useQuery({
     queryKey: homeQueryKey,
-    queryFn: () => api.callWallet('getHomeSummary', {}),
+    queryFn: async () => ({
+      ...(await api.callWallet('getHomeSummary', {})),
+      loadedAt: Date.now(),
+    }),
     enabled: !isCacheOnly,
   });
 }

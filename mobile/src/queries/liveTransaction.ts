@@ -11,6 +11,10 @@ import { useTransaction } from './transactions';
 
 const LONG_POLL_CALL_TIMEOUT_MS = MAX_WAIT_TIMEOUT_MS + 10 * SECOND_MS;
 
+function isChangeExpected({ status, isDelayed, isTokenPending }: Transaction): boolean {
+  return (status === 'pending' && !isDelayed) || isTokenPending;
+}
+
 /**
  * Follows a Transaction that is pending or lacks its token. It long-polls for FIRST_POLL_DELAY_MS,
  * or until a call fails, and useTransaction's interval then takes over. Callers share one poll.
@@ -23,7 +27,7 @@ export function useLiveTransaction(transactionId: string): UseQueryResult<Transa
     const endsAt = Date.now() + FIRST_POLL_DELAY_MS;
     while (!signal.aborted && Date.now() < endsAt) {
       const transaction = findCachedTransaction(queryClient, transactionId);
-      if (!transaction || (transaction.status !== 'pending' && !transaction.isTokenPending)) {
+      if (!transaction || !isChangeExpected(transaction)) {
         break;
       }
       const input = {
@@ -44,5 +48,7 @@ export function useLiveTransaction(transactionId: string): UseQueryResult<Transa
     gcTime: 0,
     retry: false,
   });
-  return useTransaction(transactionId, { isPollingPaused: longPoll.isFetching });
+  // A delayed payment can take hours, so its result arrives by push instead of costing mobile data.
+  const isDelayed = findCachedTransaction(queryClient, transactionId)?.isDelayed ?? false;
+  return useTransaction(transactionId, { isPollingPaused: longPoll.isFetching || isDelayed });
 }

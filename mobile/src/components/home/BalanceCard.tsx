@@ -59,11 +59,13 @@ export function BalanceCard({ balances, cachedAt }: BalanceCardProps): ReactNode
       ) : (
         <Amount amountKobo={balances.railKobo} color="onNavy" />
       )}
-      {cachedAt !== null && (
-        <Text variant="caption" color="onNavySecondary">
-          {t('payments.home.cachedAt', { time: formatDateTime(cachedAt) })}
-        </Text>
-      )}
+      <View style={styles.cachedAt}>
+        {cachedAt !== null && (
+          <Text variant="caption" color="onNavySecondary">
+            {t('payments.home.cachedAt', { time: formatDateTime(cachedAt) })}
+          </Text>
+        )}
+      </View>
       <Row gap="sm" align="stretch" style={styles.actions}>
         <Button
           label={t('payments.topUp.title')}
@@ -91,7 +93,9 @@ export function BalanceCard({ balances, cachedAt }: BalanceCardProps): ReactNode
 const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
   toggle: { marginVertical: -spacing.md, marginLeft: -spacing.xs },
-  actions: { flexWrap: 'wrap', marginTop: spacing.lg },
+  // The line keeps its height, so the tiles do not move when a refresh completes.
+  cachedAt: { minHeight: spacing.xl },
+  actions: { flexWrap: 'wrap' },
   action: { flexGrow: 1 },
   points: {
     flexDirection: 'row',

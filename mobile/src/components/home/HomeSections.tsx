@@ -40,12 +40,13 @@ export function HomeSections({ home }: HomeSectionsProps): ReactNode {
           />
         </ListGroup>
       )}
-      <RepeatChips chips={repeatChips} />
+
       {pendingTransactions.length > 0 && (
         <Section title={t('payments.home.pending')}>
           <TransactionGroup transactions={pendingTransactions} />
         </Section>
       )}
+      <RepeatChips chips={repeatChips} />
       {finalTransactions.length > 0 && (
         <Section
           title={t('payments.home.latest')}

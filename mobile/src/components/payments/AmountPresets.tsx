@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
-import { Chip, ChipGroup } from '../ui';
+import { StyleSheet } from 'react-native';
+import { Button, Row } from '../ui';
 import { formatAmountText } from './useAmountInput';
 
 interface AmountPresetsProps {
@@ -14,16 +15,24 @@ export const AmountPresets = memo(function AmountPresets({
   onSelect,
 }: AmountPresetsProps): ReactNode {
   return (
-    <ChipGroup>
+    <Row gap="sm" style={styles.grid}>
       {presetsKobo
         .filter((amountKobo) => amountKobo >= minAmountKobo)
         .map((amountKobo) => (
-          <Chip
+          <Button
             key={amountKobo}
             label={`₦${formatAmountText(amountKobo)}`}
+            variant="secondary"
+            isCompact
+            style={styles.preset}
             onPress={() => onSelect(amountKobo)}
           />
         ))}
-    </ChipGroup>
+    </Row>
   );
+});
+
+const styles = StyleSheet.create({
+  grid: { flexWrap: 'wrap' },
+  preset: { flexGrow: 1, minWidth: '31%' },
 });

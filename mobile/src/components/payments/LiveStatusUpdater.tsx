@@ -13,7 +13,9 @@ export function LiveStatusUpdater({ transactionId, isFinalAtStart }: LiveStatus)
   const { status: permissionStatus, requestPermission } = usePermission('notifications');
   const removeLiveStatus = useRemoveLiveStatus();
   const { data: transaction } = useLiveTransaction(transactionId);
-  const needsPermission = transaction?.status === 'pending' && permissionStatus === 'undetermined';
+  // The permission dialog must not cover the bank's challenge page.
+  const isWaiting = transaction?.status === 'pending' && transaction.challengeUrl === null;
+  const needsPermission = isWaiting && permissionStatus === 'undetermined';
 
   const publishStatus = useEffectEvent(async (transaction: Transaction) => {
     const isFinal = transaction.status !== 'pending';

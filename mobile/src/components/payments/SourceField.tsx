@@ -89,7 +89,7 @@ export function SourceField({
           selectedId={getSourceId(selectedOption)}
           onSelect={handleSelect}
         />
-        <AddCardButton onNavigate={closeSheet} />
+        <AddCardButton />
       </Sheet>
     </Column>
   );

@@ -10,10 +10,9 @@ import {
   ChipGroup,
   Column,
   EmptyState,
-  ErrorNotice,
+  NextPageFooter,
   QueryState,
   Section,
-  SkeletonRows,
   usePullToRefresh,
 } from '../ui';
 import type { RefreshHandler } from '../ui/usePullToRefresh';
@@ -40,17 +39,10 @@ export function PointsList({ summary, onRefresh }: PointsListProps): ReactNode {
   const [selectedSource, selectSource] = useState<PointsSource | null>(null);
   const entriesQuery = usePointsEntries(selectedSource, summary.firstPage);
   const refreshControl = usePullToRefresh(onRefresh);
-  const {
-    data: entries = [],
-    hasNextPage,
-    isFetchingNextPage,
-    isFetchNextPageError,
-    error,
-    fetchNextPage,
-  } = entriesQuery;
+  const { data: entries = [], hasNextPage, isFetching, isError, fetchNextPage } = entriesQuery;
 
   function loadNextPage(): void {
-    if (hasNextPage && !isFetchingNextPage) {
+    if (hasNextPage && !isFetching && !isError) {
       void fetchNextPage();
     }
   }
@@ -85,7 +77,6 @@ export function PointsList({ summary, onRefresh }: PointsListProps): ReactNode {
 
   return (
     <FlashList
-      testID="points-history"
       data={entries}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <PointsEntryRow entry={item} />}
@@ -102,14 +93,7 @@ export function PointsList({ summary, onRefresh }: PointsListProps): ReactNode {
           )}
         </QueryState>
       }
-      ListFooterComponent={
-        isFetchingNextPage ? (
-          <SkeletonRows rowCount={1} />
-        ) : (
-          <ErrorNotice error={isFetchNextPageError && error} onRetry={loadNextPage} />
-        )
-      }
-      ListFooterComponentStyle={styles.footer}
+      ListFooterComponent={<NextPageFooter query={entriesQuery} />}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}
@@ -122,5 +106,4 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.screen, paddingBottom: spacing.screen },
   header: { paddingVertical: spacing.sm },
   separator: { height: spacing.sm },
-  footer: { paddingTop: spacing.sm },
 });

@@ -8,7 +8,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../platform/usePlatform';
 import { useHasTypingPaused } from '../payments/useHasTypingPaused';
-import { Button, Chip, ChipGroup, Column, ErrorNotice, Notice, TextField, useToast } from '../ui';
+import {
+  Button,
+  Chip,
+  ChipGroup,
+  Column,
+  ErrorNotice,
+  IconButton,
+  Notice,
+  TextField,
+  useToast,
+} from '../ui';
 import type { RecipientForm } from './useRecipientForm';
 
 interface AccountNumberFieldProps {
@@ -56,14 +66,23 @@ export function AccountNumberField({
         maxLength={MAX_MESSAGE_LENGTH}
         onChangeText={changeAccountText}
         trailing={
-          <Button
-            label={t('payments.send.paste')}
-            variant="text"
-            icon="clipboard-outline"
-            isCompact
-            isLoading={extraction.isPending}
-            onPress={() => clipboard.readText().then(changeAccountText, showError)}
-          />
+          accountText !== '' ? (
+            <IconButton
+              icon="close-circle"
+              color="textSecondary"
+              label={t('payments.send.clearAccount')}
+              onPress={() => changeAccountText('')}
+            />
+          ) : (
+            <Button
+              label={t('payments.send.paste')}
+              variant="text"
+              icon="clipboard-outline"
+              isCompact
+
+              onPress={() => clipboard.readText().then(changeAccountText, showError)}
+            />
+          )
         }
       />
       {suggestedNumber !== null && (

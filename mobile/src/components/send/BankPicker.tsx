@@ -47,7 +47,7 @@ export function BankPicker({ banks, accountNumber, onSelect }: BankPickerProps):
               key={bank.bankCode}
               label={bank.name}
               accessibilityLabel={t('payments.send.likelyBank', { name: bank.name })}
-              icon="sparkles"
+
               onPress={() => onSelect(bank)}
             />
           ))}

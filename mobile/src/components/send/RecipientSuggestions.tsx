@@ -50,7 +50,7 @@ export const RecipientSuggestions = memo(function RecipientSuggestions({
             <Text variant="badge" align="center" numberOfLines={2} style={styles.name}>
               {recipient.accountName}
             </Text>
-            <Text variant="caption" color="textSecondary" align="center" numberOfLines={1}>
+            <Text variant="caption" color="textSecondary" align="center" numberOfLines={2}>
               {recipient.bankName}
             </Text>
           </SpringPressable>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BalanceCard } from '../../components/home/BalanceCard';
 import { DeviceRequests } from '../../components/home/DeviceRequests';
@@ -24,9 +24,13 @@ export function HomeScreen(): ReactNode {
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const homeQuery = useHomeSummary();
-  const { data: home, dataUpdatedAt, isError, isFetchedAfterMount } = homeQuery;
-  const isCurrent = isOnline && isFetchedAfterMount && !isError;
+  const [mountedAt] = useState(Date.now);
+  const home = homeQuery.data;
   const name = home?.profile.name;
+
+  function isCurrent(loadedAt: number): boolean {
+    return isOnline && loadedAt >= Math.max(mountedAt, homeQuery.errorUpdatedAt);
+  }
 
   return (
     <Screen
@@ -50,8 +54,8 @@ export function HomeScreen(): ReactNode {
         query={homeQuery}
         skeleton={<Skeleton height={BALANCE_CARD_HEIGHT} radius={radii.sheet} />}
       >
-        {({ balances }) => (
-          <BalanceCard balances={balances} cachedAt={isCurrent ? null : dataUpdatedAt} />
+        {({ balances, loadedAt }) => (
+          <BalanceCard balances={balances} cachedAt={isCurrent(loadedAt) ? null : loadedAt} />
         )}
       </QueryState>
       <QuickGrid isScanPayEnabled={home?.isScanPayEnabled ?? false} />

@@ -40,7 +40,7 @@ export function SendScreen(): ReactNode {
 
   return (
     <Screen title={t('payments.send.title')} footer={<ContinueButton request={buildRequest()} />}>
-      {formQuery.data && (
+      {formQuery.data && accountNumber === null && (
         <RecipientSuggestions
           recipients={formQuery.data.recipients}
           onSelect={recipient.selectRecipient}

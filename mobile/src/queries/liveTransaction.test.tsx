@@ -1,0 +1,91 @@
+import {
+  FIRST_POLL_DELAY_MS,
+  MAX_WAIT_TIMEOUT_MS,
+  POLL_INTERVAL_MS,
+  SECOND_MS,
+  type Transaction,
+} from '@aljihu/contracts';
+import { createFakePlatform } from '@aljihu/dev/fakes/createFakePlatform';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, renderHook } from '@testing-library/react-native';
+import { createRuntime } from '../runtime/createRuntime';
+import { RuntimeContext } from '../runtime/useRuntime';
+import { createQueryClient } from './createQueryClient';
+import { useLiveTransaction } from './liveTransaction';
+import { storeTransaction } from './transactionCache';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+/** Follows a Transaction that never changes on the server, and returns the recording client. */
+function followTransaction(fields: Partial<Transaction> = {}) {
+  const transaction = {
+    id: 'transaction-1',
+    version: 1,
+    status: 'pending',
+    ...fields,
+  } as Transaction;
+  const platform = createFakePlatform();
+  const runtime = createRuntime(platform);
+  const queryClient = createQueryClient();
+  storeTransaction(queryClient, { transaction });
+  platform.firebase.interceptCalls('getTransaction', () => ({ transaction }));
+  platform.firebase.interceptCalls(
+    'waitForTransaction',
+    () => new Promise((resolve) => setTimeout(resolve, MAX_WAIT_TIMEOUT_MS, { transaction })),
+  );
+
+  renderHook(() => useLiveTransaction(transaction.id), {
+    wrapper: ({ children }) => (
+      <RuntimeContext value={runtime}>
+        <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+      </RuntimeContext>
+    ),
+  });
+  return platform.firebase;
+}
+
+/** Advances by single seconds, so that React renders between timers. */
+async function advanceTime(durationMs: number) {
+  for (let elapsedMs = 0; elapsedMs <= durationMs; elapsedMs += SECOND_MS) {
+    await act(() => jest.advanceTimersByTimeAsync(SECOND_MS));
+  }
+}
+
+test('the first minute has only long polls', async () => {
+  const firebase = followTransaction();
+
+  await advanceTime(FIRST_POLL_DELAY_MS);
+
+  expect(firebase.calls.map(({ operation }) => operation)).toEqual(
+    Array(3).fill('waitForTransaction'),
+  );
+});
+
+test('after the first minute it polls every 10 seconds', async () => {
+  const firebase = followTransaction();
+
+  await advanceTime(FIRST_POLL_DELAY_MS + 3 * POLL_INTERVAL_MS);
+
+  expect(firebase.countCalls('getTransaction')).toBe(3);
+});
+
+test('a failed long poll starts the interval early', async () => {
+  const firebase = followTransaction();
+  firebase.dropRequests('waitForTransaction');
+
+  await advanceTime(POLL_INTERVAL_MS);
+
+  expect(firebase.countCalls('getTransaction')).toBe(1);
+});
+
+test.each([{ status: 'success' as const }, { isDelayed: true }])(
+  'a Transaction with %j is not polled',
+  async (fields) => {
+    const firebase = followTransaction(fields);
+
+    await advanceTime(2 * FIRST_POLL_DELAY_MS);
+
+    expect(firebase.calls).toEqual([]);
+  },
+);
