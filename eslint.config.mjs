@@ -43,6 +43,12 @@ export default defineConfig(
     },
   },
   {
+    name: 'fakes',
+    files: ['dev/{fakes,preview}/**'],
+    // A fake implements an asynchronous interface with synchronous code.
+    rules: { '@typescript-eslint/require-await': 'off' },
+  },
+  {
     name: 'react',
     files: ['{mobile,console}/**/*.{ts,tsx}', 'dev/**/*.tsx'],
     ignores: TEST_FILES,

@@ -28,6 +28,7 @@ export interface InProcessBackendOptions {
 export type InProcessBackend = Backend &
   Dependencies &
   ServerFakes & {
+    projectId: string;
     /** Moves the clock forward, running each scheduled poll at its runAt. */
     advanceTime: (durationMs: number) => Promise<void>;
     deliverWebhook: (request: PartnerRequest) => Promise<PartnerResponse>;
@@ -56,6 +57,7 @@ export async function startInProcessBackend({
   const backend: InProcessBackend = {
     ...connectDevServices({ projectId, sandboxUrl: sandboxServer.url, partnerTimeoutMs }),
     ...fakes,
+    projectId,
     sandbox,
     createConnection: () => createInProcessConnection(backend),
     deliverWebhook: (request) => dispatchPartnerRequest(backend, request),

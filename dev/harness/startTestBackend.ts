@@ -1,11 +1,15 @@
 import { onTestFailed, onTestFinished } from 'vitest';
+import { listMissingIndexes } from './listMissingIndexes';
 import {
   startInProcessBackend,
   type InProcessBackend,
   type InProcessBackendOptions,
 } from './startInProcessBackend';
 
-/** Starts an empty backend for the current Vitest test, and prints its logs if the test fails. */
+/**
+ * Starts an empty backend for the current Vitest test. The test fails if one of its queries has no
+ * declared index, and a failed test prints the backend's logs.
+ */
 export async function startTestBackend(
   options?: InProcessBackendOptions,
 ): Promise<InProcessBackend> {
@@ -13,6 +17,12 @@ export async function startTestBackend(
   onTestFailed(() => {
     console.error(backend.logger.entries.filter((entry) => entry.level !== 'info'));
   });
-  onTestFinished(backend.close);
+  onTestFinished(async () => {
+    await backend.close();
+    const missingIndexes = await listMissingIndexes(backend.projectId);
+    if (missingIndexes.length > 0) {
+      throw new Error(`firestore.indexes.json lacks ${JSON.stringify(missingIndexes)}`);
+    }
+  });
   return backend;
 }
