@@ -10,7 +10,6 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
-  type QueryClient,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
@@ -18,29 +17,32 @@ import {
 import { useEffect } from 'react';
 import { usePlatform } from '../platform/usePlatform';
 import { useApi } from '../services/useApi';
-import { invalidateCardQueries, storeCard } from './cards';
-import { storeTransaction } from './transactionCache';
+import { invalidateCardQueries, useStoreCard } from './cards';
+import { useStorePaymentResult } from './transactions';
 
 const DETAIL_QUERY_KEY = ['dispute'];
 const LIST_QUERY_KEY = ['disputes'];
 const CASE_URL_PREFIX = 'aljihu://case/';
 
 /** Copies a case's Transaction and card into the caches of Activity, Home and Cards. */
-function storeRelatedRecords(queryClient: QueryClient, detail: DisputeDetail): DisputeDetail {
-  storeTransaction(queryClient, { transaction: detail.transaction });
-  if (detail.card) {
-    storeCard(queryClient, detail.card);
-  }
-  return detail;
+function useStoreRelatedRecords(): (detail: DisputeDetail) => DisputeDetail {
+  const storePaymentResult = useStorePaymentResult();
+  const storeCard = useStoreCard();
+  return (detail) => {
+    storePaymentResult({ transaction: detail.transaction });
+    if (detail.card) {
+      storeCard(detail.card);
+    }
+    return detail;
+  };
 }
 
 export function useDispute(caseId: string): UseQueryResult<DisputeDetail> {
   const api = useApi();
-  const queryClient = useQueryClient();
+  const storeRelatedRecords = useStoreRelatedRecords();
   return useQuery({
     queryKey: [...DETAIL_QUERY_KEY, caseId],
-    queryFn: async () =>
-      storeRelatedRecords(queryClient, await api.callWallet('getDispute', { caseId })),
+    queryFn: async () => storeRelatedRecords(await api.callWallet('getDispute', { caseId })),
     // An agent can change a case at any time, so only the result of openDispute is reused.
     staleTime: 2 * SECOND_MS,
   });
@@ -65,9 +67,9 @@ export function useOpenDispute(): UseMutationResult<
 > {
   const api = useApi();
   const queryClient = useQueryClient();
+  const storeRelatedRecords = useStoreRelatedRecords();
   return useMutation({
-    mutationFn: async (input) =>
-      storeRelatedRecords(queryClient, await api.callWallet('openDispute', input)),
+    mutationFn: async (input) => storeRelatedRecords(await api.callWallet('openDispute', input)),
     onSuccess(detail) {
       queryClient.setQueryData([...DETAIL_QUERY_KEY, detail.dispute.id], detail);
       void queryClient.invalidateQueries({ queryKey: LIST_QUERY_KEY });
