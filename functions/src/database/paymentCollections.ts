@@ -107,7 +107,7 @@ interface MonthTotalDocument {
 }
 
 /** The document id is `<userId>_<bankCode>_<accountNumber>`. */
-export interface RecipientDocument extends Recipient {
+interface RecipientDocument extends Recipient {
   id: string;
   userId: string;
   searchTokens: string[];
@@ -142,7 +142,7 @@ export interface PointsEntryDocument extends PointsEntry {
 }
 
 /** Where the next reconcileLedger run resumes, on the partner's clock and on ours. */
-export interface ReconciliationCheckpointDocument {
+interface ReconciliationCheckpointDocument {
   recordsChangedSince: number;
   entriesCreatedSince: number;
 }

@@ -6,7 +6,7 @@ import {
 import type { WalletContext } from '../api/context';
 import { loadActiveCards } from '../cards/loadActiveCards';
 import { requireDocument } from '../database/loadDocuments';
-import { loadActiveDevices } from '../devices/loadActiveDevices';
+import { getPendingDevicesQuery } from '../devices/loadActiveDevices';
 import { getBalances, loadWallet } from '../payments/loadWallet';
 import { canEnterInviteCode } from '../points/pointsRules';
 import { applySettingsDefaults, getSettingsReference } from '../settings/loadSettings';
@@ -31,7 +31,7 @@ export async function getHomeSummary(
     loadActiveCards(database, userId),
     latestQuery.get(),
     latestQuery.where('status', '==', 'pending').get(),
-    loadActiveDevices(context, userId),
+    getPendingDevicesQuery(context, userId).get(),
   ]);
   const { pointValueKobo, cardFeeKobo, isScanPayEnabled } = applySettingsDefaults(storedSettings);
 
@@ -44,7 +44,7 @@ export async function getHomeSummary(
     repeatChips: wallet.shortcuts.repeatChips.slice(0, MAX_HOME_CHIP_COUNT),
     pendingTransactions: pending.docs.map((snapshot) => snapshot.data()),
     latestTransactions: latest.docs.map((snapshot) => snapshot.data()),
-    pendingDevices: devices.filter(({ status }) => status === 'pending'),
+    pendingDevices: devices.docs.map((snapshot) => snapshot.data()),
     isScanPayEnabled,
     canEnterInviteCode: canEnterInviteCode(wallet.pointsAccount),
   };

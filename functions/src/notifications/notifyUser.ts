@@ -1,38 +1,66 @@
-import type { Language, OptionalNotificationCategory } from '@aljihu/contracts';
+import type { Language, OptionalNotificationCategory, PushToken } from '@aljihu/contracts';
 import { formatError } from '../api/formatError';
 import type { Dependencies } from '../dependencies';
 import type { PushMessage } from './PushSender';
 
 /** The user cannot turn `security` notifications off. */
 type NotificationCategory = OptionalNotificationCategory | 'security';
+type MessageBuilder = (language: Language) => PushMessage;
 
-/**
- * Sends a push to each trusted device of userId, in the user's language, unless the user turned
- * category off. It never rejects: a notification failure must not affect the operation behind it.
- */
-export async function notifyUser(
-  { database, pushSender, logger }: Dependencies,
+/** It never rejects: a notification failure must not affect the operation behind it. */
+export type Notifier = (buildMessage: MessageBuilder) => Promise<void>;
+
+/** Returns null when the user has turned category off. */
+async function loadPushTargets(
+  { database }: Dependencies,
   userId: string,
   category: NotificationCategory,
-  buildMessage: (language: Language) => PushMessage,
-): Promise<void> {
-  function logFailure(error: unknown): void {
+): Promise<{ language: Language; tokens: PushToken[] } | null> {
+  const [userSnapshot, deviceSnapshots] = await Promise.all([
+    database.users.doc(userId).get(),
+    database.devices.where('userId', '==', userId).where('status', '==', 'trusted').get(),
+  ]);
+  const user = userSnapshot.data();
+  if (!user || (category !== 'security' && !user.notificationPreferences[category])) {
+    return null;
+  }
+  const tokens = deviceSnapshots.docs.flatMap((snapshot) => snapshot.data().pushToken ?? []);
+  return { language: user.language, tokens };
+}
+
+/** Starts reading the user's push tokens, so that a caller can overlap that read with other work. */
+export function prepareNotifier(
+  dependencies: Dependencies,
+  userId: string,
+  category: NotificationCategory,
+): Notifier {
+  const { pushSender, logger } = dependencies;
+  function logFailure(error: unknown): null {
     logger.warn('push failed', { userId, category, error: formatError(error) });
+    return null;
   }
 
-  try {
-    const [userSnapshot, deviceSnapshots] = await Promise.all([
-      database.users.doc(userId).get(),
-      database.devices.where('userId', '==', userId).where('status', '==', 'trusted').get(),
-    ]);
-    const user = userSnapshot.data();
-    if (!user || (category !== 'security' && !user.notificationPreferences[category])) {
-      return;
+  const targetsPromise = loadPushTargets(dependencies, userId, category).catch(logFailure);
+  async function sendMessage(buildMessage: MessageBuilder): Promise<void> {
+    const targets = await targetsPromise;
+    if (targets) {
+      const message = buildMessage(targets.language);
+      await Promise.all(
+        targets.tokens.map((token) => pushSender.sendPush(token, message).catch(logFailure)),
+      );
     }
-    const message = buildMessage(user.language);
-    const tokens = deviceSnapshots.docs.flatMap((snapshot) => snapshot.data().pushToken ?? []);
-    await Promise.all(tokens.map((token) => pushSender.sendPush(token, message).catch(logFailure)));
-  } catch (error) {
-    logFailure(error);
   }
+  return async (buildMessage) => {
+    await sendMessage(buildMessage).catch(logFailure);
+  };
+}
+
+/** Sends a push to each trusted device of userId, in the user's language. It never rejects. */
+export function notifyUser(
+  dependencies: Dependencies,
+  userId: string,
+  category: NotificationCategory,
+  buildMessage: MessageBuilder,
+): Promise<void> {
+  return prepareNotifier(dependencies, userId, category)(buildMessage);
 }

@@ -19,7 +19,7 @@ interface Limit {
   parameters: ErrorParameters;
 }
 
-export function getTierLimits(settings: Settings, kycStatus: KycStatus): TierLimits {
+function getTierLimits(settings: Settings, kycStatus: KycStatus): TierLimits {
   return kycStatus === 'verified' ? settings.verifiedTier : settings.basicTier;
 }
 

@@ -1,4 +1,5 @@
 import type { Dependencies } from '../dependencies';
+import { prepareNotifier, type Notifier } from '../notifications/notifyUser';
 import type { MoneyRequest } from '../partner/PaymentsPartner';
 import type { TransactionCommit } from './commit/commitChange';
 import { commitStepReport } from './commit/commitStepReport';
@@ -23,11 +24,14 @@ export async function resumeTransaction(
   firstCommit: TransactionCommit,
 ): Promise<TransactionCommit> {
   let commit = firstCommit;
+  let notifyPayer: Notifier | undefined;
   await sendNotifications(dependencies, commit);
   for (let request = findClaimedRequest(commit); request; request = findClaimedRequest(commit)) {
+    // The push tokens are read while the partner works, which saves Result a round trip.
+    notifyPayer ??= prepareNotifier(dependencies, commit.transaction.userId, 'payments');
     const report = await sendStep(dependencies, request);
     commit = await commitStepReport(dependencies, commit.transaction, report);
-    await sendNotifications(dependencies, commit);
+    await sendNotifications(dependencies, commit, notifyPayer);
   }
   if (commit.transaction.nextPollAt !== firstCommit.before?.nextPollAt) {
     await scheduleNextPoll(dependencies, commit.transaction);

@@ -3,7 +3,7 @@ import { formatError } from '../../api/formatError';
 import type { TransactionDocument } from '../../database/paymentCollections';
 import type { Dependencies } from '../../dependencies';
 import { translateMessage } from '../../i18n/translateMessage';
-import { notifyUser } from '../../notifications/notifyUser';
+import { notifyUser, type Notifier } from '../../notifications/notifyUser';
 import { loadUser } from '../../profile/loadUser';
 import type { TransactionCommit } from '../commit/commitChange';
 import { findStep } from '../steps';
@@ -18,14 +18,14 @@ function getAnnouncedState(transaction: TransactionDocument | null): string {
 }
 
 async function sendResultPush(
-  dependencies: Dependencies,
+  notifyPayer: Notifier,
   { before, transaction }: TransactionCommit,
 ): Promise<void> {
   if (getAnnouncedState(transaction) === getAnnouncedState(before)) {
     return;
   }
   // On Android this replaces the app's own status notification, whose identifier is the same.
-  await notifyUser(dependencies, transaction.userId, 'payments', (language) => ({
+  await notifyPayer((language) => ({
     ...describePayment(language, transaction),
     url: `aljihu://receipt/${transaction.id}`,
     collapseKey: transaction.id,
@@ -87,12 +87,19 @@ async function sendInvitePush(
 export async function sendNotifications(
   dependencies: Dependencies,
   commit: TransactionCommit,
+  notifyPayer: Notifier = (buildMessage) =>
+    notifyUser(dependencies, commit.transaction.userId, 'payments', buildMessage),
 ): Promise<void> {
   function logFailure(error: unknown): void {
     const fields = { transactionId: commit.transaction.id, error: formatError(error) };
     dependencies.logger.warn('payment notification failed', fields);
   }
 
-  const senders = [sendResultPush, updateLiveActivity, sendLateTokenSms, sendInvitePush];
-  await Promise.all(senders.map((sender) => sender(dependencies, commit).catch(logFailure)));
+  const notifications = [
+    sendResultPush(notifyPayer, commit),
+    updateLiveActivity(dependencies, commit),
+    sendLateTokenSms(dependencies, commit),
+    sendInvitePush(dependencies, commit),
+  ];
+  await Promise.all(notifications.map((notification) => notification.catch(logFailure)));
 }
