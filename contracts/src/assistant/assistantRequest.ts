@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { createFreeTextSchema, idSchema, koboSchema, timestampSchema } from '../api/fields';
-import { billerSlugSchema } from '../payments/paymentRequest';
+import { billerSlugSchema, planIdSchema } from '../payments/paymentRequest';
 import { ASSISTANT_PAYMENT_TYPES, MAX_MESSAGE_LENGTH, MAX_PAYEE_NAME_LENGTH } from './constants';
 import { CRON_PATTERN } from './recurrence';
 
@@ -25,10 +25,7 @@ export const assistantRequestSchema = z.object({
   providerSlug: billerSlugSchema.nullable(),
   amountKobo: koboSchema.nullable(),
   dataMegabytes: z.int().min(0).nullable(),
-  planId: z
-    .string()
-    .regex(/^[\w.-]{1,64}$/)
-    .nullable(),
+  planId: planIdSchema.nullable(),
   /** The card to freeze. */
   cardId: idSchema.nullable(),
   /** A cron expression in Lagos time. */

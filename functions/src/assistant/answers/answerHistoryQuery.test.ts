@@ -35,12 +35,15 @@ test.each([
   ['fails', 'paymentFailed'],
 ])('a transfer with outcome %s is reported as %s', async (outcome, key) => {
   const { backend, user } = await startAssistantTest();
-  const { id } = await sendTransfer(user, { accountNumber: createAccountNumber(outcome) });
+  const { id, createdAt } = await sendTransfer(user, {
+    accountNumber: createAccountNumber(outcome),
+  });
   backend.clock.skipTime(1000);
   await buyAirtime(user);
 
   expect(await sendMessage(user, 'did my transfer go through?')).toMatchObject({
     key,
+    parameters: { createdAt },
     transactions: [{ id }],
   });
 });

@@ -90,7 +90,10 @@ export async function answerHistoryQuery(
     return createStatement('noPayments');
   }
   return historyTopic === 'status'
-    ? createStatement(STATUS_KEYS[latestTransaction.status], { transactions: [latestTransaction] })
+    ? createStatement(STATUS_KEYS[latestTransaction.status], {
+        parameters: { createdAt: latestTransaction.createdAt },
+        transactions: [latestTransaction],
+      })
     : createStatement('recentPayments', {
         transactions: transactions.slice(0, MAX_LISTED_TRANSACTION_COUNT),
       });

@@ -75,15 +75,25 @@ function isProductOnlyPurpose(message: Message, entities: Entities): boolean {
   );
 }
 
+function hasFillerWords({ phrasesByToken }: Message): boolean {
+  return phrasesByToken.some(
+    (phrases) =>
+      phrases.length > 0 && phrases.every(({ tag }) => tag === 'stopWord' || tag === 'negator'),
+  );
+}
+
 function requestsProduct(message: Message, entities: Entities): boolean {
   const hasQuantity = entities.hasAmount || entities.dataMegabytes !== undefined;
   const hasCommonVerb =
     hasSequence(message, ['want', 'move'], PRODUCT_NOUNS, 3) &&
     (hasQuantity || countUnknownWords(message) <= 1);
+  // With no detail, "airtime please" is a request and "there is no light" is a remark.
+  const hasDetail = hasQuantity || entities.identifiers.length > 0 || hasTag(message, 'depleted');
   return (
     hasTag(message, ...PAYMENT_VERBS, 'payment') ||
     hasCommonVerb ||
-    isVerblessRequest(message, entities)
+    (movesMoney(message, entities) && isFullyRecognized(message, entities)) ||
+    (isVerblessRequest(message, entities) && (hasDetail || !hasFillerWords(message)))
   );
 }
 

@@ -44,6 +44,7 @@ export const TRANSPARENT_TAGS: Tag[] = [
   'question',
   'hypothetical',
   'self',
+  'ownPhone',
   'inquiry',
   'dayPrefix',
   'monthStart',

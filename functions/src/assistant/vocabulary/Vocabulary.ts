@@ -85,6 +85,7 @@ type MoodConcept =
   | 'remainder'
   | 'enough'
   | 'possession'
+  | 'depleted'
   | 'loss'
   /** Appears only in bank alerts and scam messages. */
   | 'pasted'

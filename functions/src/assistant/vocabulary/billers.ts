@@ -21,7 +21,7 @@ export const POWER_BILLER_ALIASES: Record<string, PhraseList> = {
   aedc: `aedc, abuja ${DISCO}`,
   bedc: `bedc, benin ${DISCO}`,
   eedc: `eedc, enugu ${DISCO}`,
-  ekedc: `ekedc, ekedp, eko ${DISCO}`,
+  ekedc: `ekedc, ekedp, eko ${DISCO}?`,
   ibedc: `ibedc, ibadan ${DISCO}`,
   ikedc: `ikedc, ikeja ${DISCO}?`,
   jed: `jed, jedc, jos ${DISCO}`,

@@ -9,7 +9,7 @@ export const pidgin: Vocabulary = {
     move: 'run, flash, find, throw, pass, arrange, sort, press, sama',
     buy: 'buy/load/send me/am? card',
     want: 'wan',
-    freeze: 'off my/the/that/am, hold my/the/that/am',
+    freeze: 'off my/the/that/am, hold my/the/that/am, nobody use',
     remind: 'no let/make me/i forget, make i no forget, no forget to',
     save: `no forget, make you no forget, put am for mind/head, hold am for mind/head, sabi say,
       remember/note/sabi say, no forget say`,
