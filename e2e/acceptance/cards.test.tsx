@@ -32,7 +32,7 @@ test('acceptance 3: a frozen card is listed as unavailable, and Review cannot be
   await pressControl('GTBank');
   await screen.findByText(getHolderName(accountNumber));
   fireEvent.changeText(screen.getByLabelText('Amount'), '2000');
-  await pressControl('Continue');
+  fireEvent.press(screen.getByLabelText('Continue'));
 
   const sourceLabel = `Verve •••• ${user.card.last4}, Unavailable: frozen`;
   expect(await screen.findByLabelText(sourceLabel)).toBeDisabled();

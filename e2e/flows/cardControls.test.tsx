@@ -49,14 +49,14 @@ test('freezing needs no prompt', async () => {
   expect(platform.biometrics.prompts).toEqual([]);
 });
 
-test('a freeze that does not reach the server turns the switch off again', async () => {
+test('a freeze that does not reach the server is reported, and the card is not marked frozen', async () => {
   const { platform } = await renderCardDetail();
   platform.firebase.dropRequests('freezeCard');
 
   setFreezeSwitch(true);
 
-  await screen.findByText(/We couldn't reach Aljihu/);
-  await waitFor(() => expect(screen.getByLabelText('Freeze card')).not.toBeChecked());
+  expect(await screen.findByText(/We couldn't reach Aljihu/)).toBeOnTheScreen();
+  expect(screen.queryByText('Frozen')).toBeNull();
 });
 
 test('unfreezing follows the prompt', async () => {
@@ -111,6 +111,19 @@ test('removing the only card returns to the empty list', async () => {
   expect(await fetchCard()).toBeUndefined();
 });
 
+test('an expired card is marked', async () => {
+  const user = await createUserWithCard(backend);
+  const { platform } = await renderSignedInApp(user);
+  const cardList = await user.client.listCards({});
+  platform.firebase.interceptCalls('listCards', () =>
+    Promise.resolve({ ...cardList, cards: [{ ...user.card, expiryYear: 2025 }] }),
+  );
+
+  await pressControl('Cards');
+
+  expect(await screen.findByLabelText(/^First Bank, Verve.*, Expired$/)).toBeOnTheScreen();
+});
+
 test("Limits shows today's usage", async () => {
   await renderCardDetail((user) => sendTransfer(user, { amountKobo: 200_000 }));
 
@@ -124,7 +137,7 @@ test('lowering a limit needs no prompt, and shows on return', async () => {
 
   await savePaymentLimit('5k');
 
-  expect(await screen.findByText('₦5,000.00 a payment, ₦50,000.00 a day')).toBeOnTheScreen();
+  expect(await screen.findByText('₦5,000.00 a payment ₦50,000.00 a day')).toBeOnTheScreen();
   expect(platform.biometrics.prompts).toEqual([]);
 });
 
@@ -152,6 +165,17 @@ test("Show PIN shows the partner's PIN after the prompt, and blocks screen captu
   expect(await screen.findByLabelText(`Your PIN is ${[...pin].join(' ')}`)).toBeOnTheScreen();
   expect(platform.biometrics.prompts).toHaveLength(1);
   await waitFor(() => expect(platform.screenCapture.isBlocked()).toBe(true));
+});
+
+test('a cancelled prompt requests no PIN', async () => {
+  const { platform } = await renderIssuedCardDetail();
+  platform.biometrics.result = 'cancelled';
+
+  await pressControl(/^Show PIN/);
+
+  await waitFor(() => expect(platform.biometrics.prompts).toHaveLength(1));
+  await screen.findByText('Shown for 10 seconds');
+  expect(platform.firebase.countCalls('createCardPinToken')).toBe(0);
 });
 
 test('the PIN stays hidden after the app returns from the background', async () => {

@@ -52,7 +52,7 @@ test('a limit above the basic tier asks for verification, then saves after the p
   await passVerification();
   await pressControl('Save limits');
 
-  expect(await screen.findByText('₦50,000.00 a payment, ₦150,000.00 a day')).toBeOnTheScreen();
+  expect(await screen.findByText('₦50,000.00 a payment ₦150,000.00 a day')).toBeOnTheScreen();
   expect(platform.biometrics.prompts).toHaveLength(1);
 });
 

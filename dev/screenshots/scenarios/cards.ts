@@ -19,7 +19,11 @@ export const scenarios: Scenario[] = [
   {
     name: 'empty',
     async run({ page, backend, openApp, captureScreen }) {
-      const phone = await openApp({ user: await createUser(backend) });
+      const phone = await openApp({
+        user: await createUser(backend),
+        // Without Home's copy of the cards, the tab has its own loading and error states.
+        preparePlatform: ({ firebase }) => firebase.dropRequests('getHomeSummary'),
+      });
       const restoreRequests = await phone.evaluateHandle(({ firebase }) =>
         firebase.dropRequests('listCards'),
       );

@@ -68,9 +68,19 @@ function refreshAfterError(queryClient: QueryClient, error: Error): void {
   }
 }
 
+/** Starts from Home's copy, so that Cards opens at once, also offline. */
 export function useCards(): UseQueryResult<CardList> {
   const api = useApi();
-  return useQuery({ queryKey: cardsQueryKey, queryFn: () => api.callWallet('listCards', {}) });
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: cardsQueryKey,
+    queryFn: () => api.callWallet('listCards', {}),
+    initialData() {
+      const home = queryClient.getQueryData<HomeSummary>(homeQueryKey);
+      return home && { cards: home.cards, pendingCards: [], cardFeeKobo: home.cardFeeKobo };
+    },
+    initialDataUpdatedAt: 0,
+  });
 }
 
 export function useCardMutation<Variables = void>(

@@ -1,12 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 import { useRefocusEffect } from '../../hooks/useRefocusEffect';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAddCardFlow } from '../../queries/addCard';
 import { useProfile } from '../../queries/profile';
 import { hasErrorCode } from '../../services/hasErrorCode';
-import { ErrorNotice, Notice } from '../ui';
+import { ErrorNotice, Notice, useTheme } from '../ui';
 import { BlankCardFace } from './BlankCardFace';
 import { CardConfirmation } from './CardConfirmation';
 import { FeeResolution } from './FeeResolution';
@@ -21,6 +22,7 @@ interface AddCardStepsProps {
 export function AddCardSteps({ feeKobo, onFeeChanged }: AddCardStepsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { colors } = useTheme();
   const isFocused = useIsFocused();
   const { data: profile } = useProfile();
   const flow = useAddCardFlow(feeKobo, (error) => {
@@ -52,6 +54,7 @@ export function AddCardSteps({ feeKobo, onFeeChanged }: AddCardStepsProps): Reac
             ) : (
               <Notice icon="lock-closed" message={t(`cards.add.progress.${step.name}`)} />
             )}
+            {flow.isRunning && <ActivityIndicator size="large" color={colors.accent} aria-hidden />}
           </>
         );
       case 'confirm':

@@ -16,7 +16,7 @@ export function FeeSheet({ isOpen, feeKobo, flow, onClose }: FeeSheetProps): Rea
   const { t } = useTranslation();
   return (
     <Sheet isOpen={isOpen} title={t('cards.fee.title')} onClose={onClose}>
-      <Text variant="headline">{t('cards.fee.amount', { amount: formatAmountText(feeKobo) })}</Text>
+      <Text variant="title">{t('cards.fee.amount', { amount: formatAmountText(feeKobo) })}</Text>
       <Column>
         <FactRow icon="lock-closed" text={t('cards.fee.form')} />
         <FactRow icon="finger-print" text={t('cards.fee.charge')} />
