@@ -3,6 +3,8 @@ const { availableParallelism } = require('node:os');
 // The production bundle's setting. Here it stops Expo from replacing Node's fetch with a stub, so
 // the real firebase client can reach the emulators.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+// Render counts need none of the Node flags that Reassure asks for to time renders.
+process.env.REASSURE_SILENT = '1';
 
 /** Packages that publish ES modules, JSX or Flow. Every other package loads as published. */
 const TRANSFORMED_PACKAGES = [

@@ -9,7 +9,7 @@ import type { BuildSettings } from './src/platform/adapters/getBuildSettings';
 
 const environment = parseBuildEnvironment(process.env);
 const checkoutLinkDomain = environment.CHECKOUT_LINK_DOMAIN;
-const baseConfig = createBaseConfig('./assets/images');
+const baseConfig = createBaseConfig('.');
 
 const settings: Omit<BuildSettings, 'pinsByHost'> = {
   appConfig: { appVersion: version, checkoutLinkDomain },

@@ -15,21 +15,28 @@ function isDemoAccountOpen(api: ApiClient): Promise<boolean> {
   );
 }
 
-async function receiveSignInCode(api: ApiClient, sandbox: SandboxClient): Promise<string> {
-  try {
-    await api.callAuth('requestSignInCode', SIGN_IN_INPUT);
-  } catch (error) {
-    // Just after seeding, no new code is sent, and this device key can use the last one again.
-    if (!hasErrorCode(error, 'rate_limited')) {
-      throw error;
-    }
-  }
+async function readLatestCode(sandbox: SandboxClient): Promise<string> {
   const messages = await sandbox.listSms(DEMO_ACCOUNT.phoneNumber);
   const code = messages.flatMap(({ text }) => text.match(/\b\d{6}\b/) ?? []).at(-1);
   if (!code) {
-    throw new Error('the sandbox inbox holds no sign-in code for the demo account');
+    throw new Error('the demo account is not seeded yet: wait until `npm run dev` is ready');
   }
   return code;
+}
+
+async function receiveSignInCode(api: ApiClient, sandbox: SandboxClient): Promise<string> {
+  // This throws before the seed has run, when a sign-in would create an empty account.
+  const previousCode = await readLatestCode(sandbox);
+  try {
+    await api.callAuth('requestSignInCode', SIGN_IN_INPUT);
+  } catch (error) {
+    // The device key that used a code can use it again until it expires.
+    if (hasErrorCode(error, 'rate_limited')) {
+      return previousCode;
+    }
+    throw error;
+  }
+  return readLatestCode(sandbox);
 }
 
 /** Signs platform in as the seeded account's trusted device, through the real operations. */

@@ -10,7 +10,7 @@ import { readExportedBundle } from './readExportedBundle';
 
 const PROJECT_DIRECTORY = join(ROOT_DIRECTORY, 'mobile');
 
-await runCommand(async () => {
+await runCommand(() => {
   const violations = listPermissionViolations(readDeclaredPermissions(PROJECT_DIRECTORY));
   for (const platform of ['android', 'ios'] as const) {
     const bundle = readExportedBundle(join(PROJECT_DIRECTORY, 'dist'), platform);

@@ -4,7 +4,7 @@ import { createBaseConfig } from '@aljihu/mobile/config/createBaseConfig';
 import type { ExpoConfig } from 'expo/config';
 
 const config: ExpoConfig = {
-  ...createBaseConfig('../../mobile/assets/images'),
+  ...createBaseConfig('../../mobile'),
   name: 'Aljihu Dev',
 };
 

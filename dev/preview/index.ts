@@ -44,4 +44,6 @@ async function startPreview(): Promise<void> {
   registerRootComponent(() => createElement(Preview, { platform, phoneName: options.phoneName }));
 }
 
-void startPreview();
+startPreview().catch((error: unknown) => {
+  document.body.textContent = `The preview did not start. ${String(error)}`;
+});

@@ -1,11 +1,12 @@
 import type { ExpoConfig } from 'expo/config';
 import { version } from '../package.json';
+import { themes } from '../src/constants/theme';
 import { CHANNEL_IDS } from '../src/platform/adapters/notificationChannels';
 import { PERMISSION_TEXTS } from './permissionTexts';
 
 const APPLICATION_ID = 'ng.aljihu.app';
-const NAVY = '#0D1B3E';
-const GREEN = '#22C55E';
+const URL_SCHEME = 'aljihu';
+const { green, navy } = themes.light.colors;
 
 /** Permissions that Expo's template or a library declares, and that the app does not use. */
 const BLOCKED_ANDROID_PERMISSIONS = [
@@ -19,13 +20,14 @@ const BLOCKED_ANDROID_PERMISSIONS = [
 ].map((name) => `android.permission.${name}`);
 
 /** The native configuration that production and development builds share. */
-export function createBaseConfig(imageDirectory: string): ExpoConfig {
+export function createBaseConfig(mobileDirectory: string): ExpoConfig {
+  const imageDirectory = `${mobileDirectory}/assets/images`;
   const { NSCameraUsageDescription, NSContactsUsageDescription, NSFaceIDUsageDescription } =
     PERMISSION_TEXTS.en;
   return {
     name: 'Aljihu',
     slug: 'aljihu',
-    scheme: 'aljihu',
+    scheme: URL_SCHEME,
     version,
     platforms: ['android', 'ios'],
     orientation: 'portrait',
@@ -41,7 +43,7 @@ export function createBaseConfig(imageDirectory: string): ExpoConfig {
       adaptiveIcon: {
         foregroundImage: `${imageDirectory}/adaptive-icon.png`,
         monochromeImage: `${imageDirectory}/monochrome-icon.png`,
-        backgroundColor: NAVY,
+        backgroundColor: navy,
       },
     },
     ios: {
@@ -59,19 +61,20 @@ export function createBaseConfig(imageDirectory: string): ExpoConfig {
       ],
       ['expo-contacts', { contactsPermission: NSContactsUsageDescription }],
       ['expo-live-activity', { enablePushNotifications: true }],
+      [`${mobileDirectory}/plugins/withLiveActivityScheme.ts`, URL_SCHEME],
       ['expo-local-authentication', { faceIDPermission: NSFaceIDUsageDescription }],
       [
         'expo-notifications',
         {
           icon: `${imageDirectory}/notification-icon.png`,
-          color: GREEN,
+          color: green,
           defaultChannel: CHANNEL_IDS.alerts,
         },
       ],
       ['expo-secure-store', { faceIDPermission: NSFaceIDUsageDescription }],
       [
         'expo-splash-screen',
-        { image: `${imageDirectory}/splash-icon.png`, imageWidth: 160, backgroundColor: NAVY },
+        { image: `${imageDirectory}/splash-icon.png`, imageWidth: 160, backgroundColor: navy },
       ],
     ],
   };

@@ -14,7 +14,7 @@ export const PERMISSION_TEXTS: Record<Language, Record<PermissionKey, string>> =
   },
   ha: {
     NSCameraUsageDescription:
-      'Aljihu yana amfani da kyamara don ɗaukar hoton fuskarka na tantancewa da karanta lambar QR ta biyan kuɗi.',
+      'Aljihu yana amfani da kyamara don ɗaukar hoton fuskarka na tabbatar da shaida, da karanta lambar QR ta biyan kuɗi.',
     NSContactsUsageDescription:
       'Aljihu yana karanta bayanin mutumin da ka zaɓa kaɗai, don cike lambar wayarsa.',
     NSFaceIDUsageDescription:
@@ -22,14 +22,14 @@ export const PERMISSION_TEXTS: Record<Language, Record<PermissionKey, string>> =
   },
   ig: {
     NSCameraUsageDescription:
-      'Aljihu na-eji igwefoto ese foto ihu gị maka nyocha, na-agụkwa koodu QR ịkwụ ụgwọ.',
+      'Aljihu na-eji igwefoto ese foto ihu gị maka nkwado njirimara, na-agụkwa koodu QR ịkwụ ụgwọ.',
     NSContactsUsageDescription: 'Aljihu na-agụ naanị kọntaktị ị họọrọ, iji tinye nọmba ekwentị ya.',
     NSFaceIDUsageDescription:
       'Aljihu na-eji Face ID akwado ụgwọ ị na-akwụ na mgbanwe ndị ị na-eme n’akaụntụ gị.',
   },
   yo: {
     NSCameraUsageDescription:
-      'Aljihu ń lo kámẹ́rà láti ya àwòrán ojú rẹ fún ìdánimọ̀ àti láti ka kóòdù QR ìsanwó.',
+      'Aljihu ń lo kámẹ́rà láti ya àwòrán ojú rẹ fún ìfìdímúlẹ̀ ìdánimọ̀ àti láti ka kóòdù QR ìsanwó.',
     NSContactsUsageDescription:
       'Olùbásọ̀rọ̀ tí o bá yàn nìkan ni Aljihu ń kà, láti fi nọ́ńbà fóònù rẹ̀ sí i.',
     NSFaceIDUsageDescription:

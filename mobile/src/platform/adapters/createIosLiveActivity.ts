@@ -5,13 +5,15 @@ import {
   updateActivity,
   type LiveActivityState,
 } from 'expo-live-activity';
+import { themes } from '../../constants/theme';
 import type { KeyValueStorage, LiveActivity, LiveActivityContent } from '../Platform';
 
+const { colors } = themes.dark;
 const APPEARANCE = {
-  backgroundColor: '#0D1B3E',
-  titleColor: '#FFFFFF',
-  subtitleColor: '#CBD5E1',
-  progressViewTint: '#22C55E',
+  backgroundColor: colors.navy,
+  titleColor: colors.onNavy,
+  subtitleColor: colors.onNavySecondary,
+  progressViewTint: colors.green,
 };
 
 function getStorageKey(transactionId: string): string {
