@@ -112,6 +112,8 @@ test(
       return { page, search };
     }
 
-    expect(await countReads(10_000)).toEqual(await countReads(100));
+    const expectedCounts = await countReads(100);
+
+    expect(await countReads(10_000)).toEqual(expectedCounts);
   },
 );

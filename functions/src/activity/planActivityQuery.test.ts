@@ -8,6 +8,7 @@ import {
   sendTransfer,
 } from '@aljihu/dev/harness/builders/payments';
 import { startInProcessBackend } from '@aljihu/dev/harness/startInProcessBackend';
+import { startTestBackend } from '@aljihu/dev/harness/startTestBackend';
 import { createAccountNumber } from '@aljihu/dev/sandbox/testData';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
@@ -116,4 +117,23 @@ test('a day that does not exist is refused', async () => {
   await expect(listMatchingNames({ fromDay: '2027-02-30' })).rejects.toMatchObject({
     code: 'invalid_input',
   });
+});
+
+// startTestBackend fails a test whose query has no index in firestore.indexes.json.
+test('every combination of filters has an index', async () => {
+  const { client } = await createUserWithCard(await startTestBackend());
+  const choicesByFilter = [
+    [{}, { searchText: 'ada' }],
+    [{}, { type: 'transfer' }],
+    [{}, { status: 'failed' }],
+    [{}, { source: RAIL_SOURCE }, { source: history.source }],
+    [{}, { fromDay: '2027-01-01', toDay: '2027-01-31' }],
+  ];
+  const combinations = choicesByFilter.reduce((partials, choices) =>
+    partials.flatMap((partial) => choices.map((choice) => ({ ...partial, ...choice }))),
+  );
+
+  const pages = await Promise.all(combinations.map((filters) => client.listTransactions(filters)));
+
+  expect(pages).toHaveLength(48);
 });

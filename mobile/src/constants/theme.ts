@@ -146,7 +146,7 @@ export const typography = {
   section: { fontFamily: fonts.extraBold, fontSize: 18, lineHeight: 25, letterSpacing: -0.3 },
   token: {
     fontFamily: fonts.semiBold,
-    fontSize: 20,
+    fontSize: 17,
     lineHeight: 28,
     fontVariant: ['tabular-nums'],
   },

@@ -1,3 +1,4 @@
+import { QueryObserver } from '@tanstack/react-query';
 import { buildTransaction } from '../testing/buildTransaction';
 import { createQueryClient } from './createQueryClient';
 import {
@@ -24,6 +25,7 @@ function createCacheFixture() {
     repeatChips: [],
   });
   return {
+    queryClient,
     storeResponse: (fields) =>
       storeTransaction(queryClient, { transaction: buildTransaction(fields), balances: BALANCES }),
     getHome: () => queryClient.getQueryData(homeQueryKey),
@@ -83,4 +85,25 @@ test('a successful purchase adds its repeat chip', () => {
   storeResponse({ type: 'airtime', target: '+2348031234567' });
 
   expect(getHome().repeatChips).toMatchObject([{ type: 'airtime', target: '+2348031234567' }]);
+});
+
+test('a Home request in flight restarts when a payment changes', () => {
+  const { queryClient, storeResponse } = createCacheFixture();
+  const queryFn = jest.fn(() => new Promise(() => {}));
+  new QueryObserver(queryClient, { queryKey: homeQueryKey, queryFn, staleTime: 0 }).subscribe(
+    () => {},
+  );
+
+  storeResponse({ ...pending, status: 'success', version: 3 });
+
+  expect(queryFn).toHaveBeenCalledTimes(2);
+});
+
+test("a pending card fee's outcome invalidates the list of cards", () => {
+  const { queryClient, storeResponse } = createCacheFixture();
+  queryClient.setQueryData(['cards'], []);
+
+  storeResponse({ ...pending, type: 'card_fee', status: 'success', version: 3 });
+
+  expect(queryClient.getQueryState(['cards']).isInvalidated).toBe(true);
 });

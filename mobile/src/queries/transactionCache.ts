@@ -102,6 +102,25 @@ function listActivityTransactions(queryClient: QueryClient): Transaction[] {
     .flatMap((page) => page.transactions);
 }
 
+function isCurrentInActivity(queryClient: QueryClient, { id, version }: Transaction): boolean {
+  const copies = listActivityTransactions(queryClient).filter((copy) => copy.id === id);
+  return copies.length > 0 && copies.every((copy) => copy.version === version);
+}
+
+function refreshOutdatedQueries(
+  queryClient: QueryClient,
+  before: Transaction | undefined,
+  after: Transaction,
+): void {
+  if (after.type === 'card_fee' && before?.status === 'pending' && after.status !== 'pending') {
+    // The fee's outcome decides whether its card is added, and many queries list cards.
+    void queryClient.invalidateQueries();
+  } else if (queryClient.isFetching({ queryKey: homeQueryKey }) > 0) {
+    // A request that started before this change would restore the old balance, so it restarts.
+    void queryClient.invalidateQueries({ queryKey: homeQueryKey });
+  }
+}
+
 /** Returns the newest version of the Transaction that any query holds. */
 export function findCachedTransaction(
   queryClient: QueryClient,
@@ -131,23 +150,11 @@ export function storeTransaction(queryClient: QueryClient, update: TransactionUp
   }
   queryClient.setQueryData(getTransactionQueryKey(transaction.id), transaction);
   queryClient.setQueryData<HomeSummary>(homeQueryKey, (home) => home && updateHome(home, update));
-
-  const listedCopies = listActivityTransactions(queryClient).filter(
-    ({ id }) => id === transaction.id,
-  );
-  if (
-    listedCopies.length === 0 ||
-    listedCopies.some(({ version }) => version < transaction.version)
-  ) {
+  if (!isCurrentInActivity(queryClient, transaction)) {
     updateActivityLists(queryClient, transaction);
   }
-  // The outcome of a pending fee decides whether its card is added, and many queries list cards.
-  if (
-    transaction.type === 'card_fee' &&
-    cachedTransaction?.status === 'pending' &&
-    transaction.status !== 'pending'
-  ) {
-    void queryClient.invalidateQueries();
+  if (cachedTransaction?.version !== transaction.version) {
+    refreshOutdatedQueries(queryClient, cachedTransaction, transaction);
   }
   return transaction;
 }

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../constants/theme';
 import { useIsOnline } from '../../store/deviceStatusStore';
 import { Icon } from './Icon';
-import { Row } from './Stack';
 import { Text } from './Text';
 import { useTheme } from './useTheme';
 
@@ -16,10 +15,9 @@ export function OfflineBanner(): ReactNode {
     return null;
   }
   return (
-    <Row
+    <View
       accessible
       aria-live="polite"
-      gap="sm"
       style={[styles.banner, { backgroundColor: colors.pendingFill }]}
     >
       <Icon name="cloud-offline" color="pending" size={sizes.iconSmall} />
@@ -29,14 +27,16 @@ export function OfflineBanner(): ReactNode {
       <Text variant="caption" color="pending">
         {t('common.offline.message')}
       </Text>
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   banner: {
     flexWrap: 'wrap',
-    rowGap: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: spacing.sm,
     marginBottom: spacing.sm,
     paddingHorizontal: spacing.screen,
     paddingVertical: spacing.sm,
