@@ -1,7 +1,7 @@
 import { createPhoneNumber, createUser } from '@aljihu/dev/harness/builders/access';
 import { yo } from '@aljihu/mobile/src/i18n/locales/yo';
 import { RECOVERY_METHOD_STORAGE_KEY } from '@aljihu/mobile/src/services/accessStorageKeys';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { signInWithPhone } from '../support/accessSteps';
 import { backend } from '../support/backend';
 import { renderApp, renderSignedInApp, type RenderedApp } from '../support/renderApp';
@@ -13,10 +13,11 @@ async function waitForPushRegistration({ platform }: RenderedApp) {
   );
 }
 
-/** Hands the app the latest push that the server sent to its token. */
-async function deliverLatestPush({ platform: { notifications } }: RenderedApp) {
+/** Starts the app by a tap on the latest push that the server sent to its token. */
+async function openLatestPush({ platform: { notifications }, restartApp }: RenderedApp) {
   const push = (await backend.sandbox.listPushes(notifications.pushToken!.value)).at(-1)!;
-  notifications.receiveNotification({ title: push.title, body: push.body, url: push.data.url! });
+  notifications.launchNotification = { title: push.title, body: push.body, url: push.data.url! };
+  return restartApp();
 }
 
 test('acceptance 1: a new user signs in, picks Yoruba and sees an empty wallet', async () => {
@@ -42,15 +43,16 @@ test('acceptance 10: a new device waits until a trusted device approves with bio
 
   await signInWithPhone(user.phoneNumber);
 
-  const requestId = await deviceB.screen.findByText(/^[A-Z\d]{4}-[A-Z\d]{4}$/);
-  await deliverLatestPush(deviceA);
-  expect(await deviceA.screen.findAllByText(requestId.props.children)).toHaveLength(1);
-  expect(deviceB.screen.getByText('Waiting for approval')).toBeOnTheScreen();
+  expect(await screen.findByText('Waiting for approval')).toBeOnTheScreen();
+  const requestId = screen.getByText(/^[A-Z\d]{4}-[A-Z\d]{4}$/).props.children;
+  await openLatestPush(deviceA);
+  const approvalSheet = within(await screen.findByTestId('bottom-sheet'));
+  expect(approvalSheet.getByText(requestId)).toBeOnTheScreen();
   expect(await deviceB.platform.firebase.restoreSession()).toBeNull();
 
-  fireEvent.press(deviceA.screen.getByLabelText('Approve'));
+  fireEvent.press(approvalSheet.getByLabelText('Approve'));
 
-  expect(await deviceB.screen.findByLabelText('Settings')).toBeOnTheScreen();
+  await deviceB.screen.findByText('Rail balance');
   expect(await deviceB.platform.firebase.restoreSession()).toBe(user.userId);
   expect(deviceA.platform.biometrics.prompts).toHaveLength(1);
 });

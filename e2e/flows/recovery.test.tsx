@@ -2,12 +2,11 @@ import {
   createRecoveredDevice,
   createRecoveryPhrase,
   createUser,
-  readLatestCode,
   type TestUser,
 } from '@aljihu/dev/harness/builders/access';
 import { RECOVERY_METHOD_STORAGE_KEY } from '@aljihu/mobile/src/services/accessStorageKeys';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { enterCode, openSetting, signInWithPhone } from '../support/accessSteps';
+import { enterCode, openSetting, signInWithPhone, waitForCode } from '../support/accessSteps';
 import { backend } from '../support/backend';
 import { renderApp, renderSignedInApp } from '../support/renderApp';
 
@@ -185,7 +184,7 @@ describe('recovering on a new phone', () => {
 
     fireEvent.press(await screen.findByLabelText(/^Use my trusted contact/));
     await screen.findByText(new RegExp(`ending ${user.contactPhone.slice(-4)}`));
-    enterCode(await readLatestCode(backend, user.contactPhone));
+    enterCode(await waitForCode(user.contactPhone));
 
     expect(await screen.findByLabelText('Settings')).toBeOnTheScreen();
   });
@@ -218,8 +217,7 @@ describe('locking an account', () => {
     fireEvent.press(screen.getByLabelText('Trusted contact'));
     fireEvent.changeText(screen.getByLabelText("Your contact's phone number"), user.contactPhone);
     fireEvent.press(screen.getByLabelText('Send code'));
-    await screen.findByLabelText('6-digit code');
-    enterCode(await readLatestCode(backend, user.contactPhone));
+    enterCode(await waitForCode(user.contactPhone));
 
     await screen.findByText('Your account is locked');
     await expect(fetchRecovery(user)).rejects.toMatchObject({ code: 'device_revoked' });

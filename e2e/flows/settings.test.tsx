@@ -107,7 +107,7 @@ describe('an approval request', () => {
   async function receiveRequest() {
     const { user, platform } = await renderNewAccount();
     const device = await createPendingDevice(backend, user, { deviceName: 'Itel A70' });
-    returnToForeground(platform);
+    platform.notifications.receiveNotification({ title: '', body: '', url: 'aljihu://devices' });
     await screen.findByText('Itel A70 wants to use your account.');
     return { platform, device };
   }

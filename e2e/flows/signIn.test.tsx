@@ -3,7 +3,7 @@ import { createPhoneNumber, createUser, type TestUser } from '@aljihu/dev/harnes
 import { createAgent, findCase } from '@aljihu/dev/harness/builders/support';
 import { DEVICE_KEY_STORAGE_KEY } from '@aljihu/mobile/src/services/deviceKey';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { enterCode, requestCode, signInWithPhone } from '../support/accessSteps';
+import { enterCode, signInWithPhone, submitPhoneNumber, waitForCode } from '../support/accessSteps';
 import { backend } from '../support/backend';
 import { createEmulatorPlatform } from '../support/createEmulatorPlatform';
 import { renderApp } from '../support/renderApp';
@@ -32,7 +32,8 @@ describe('phone sign-in', () => {
   test('a number in local form and a pasted SMS sign in', async () => {
     await renderApp();
     const phoneNumber = createPhoneNumber();
-    await requestCode(phoneNumber, formatPhoneNumber(phoneNumber));
+    await submitPhoneNumber(formatPhoneNumber(phoneNumber));
+    await waitForCode(phoneNumber);
     const [message] = await backend.sandbox.listSms(phoneNumber);
 
     enterCode(message!.text);
@@ -42,7 +43,9 @@ describe('phone sign-in', () => {
 
   test('a wrong code shows "Wrong or expired code"', async () => {
     await renderApp();
-    const code = await requestCode(createPhoneNumber());
+    const phoneNumber = createPhoneNumber();
+    await submitPhoneNumber(phoneNumber);
+    const code = await waitForCode(phoneNumber);
 
     enterCode(code === '000000' ? '111111' : '000000');
 
@@ -67,10 +70,11 @@ describe('phone sign-in', () => {
   test('a code that arrives although its request went unanswered can be entered', async () => {
     const { platform } = await renderApp();
     platform.firebase.dropResponses('requestSignInCode');
+    const phoneNumber = createPhoneNumber();
+    await submitPhoneNumber(phoneNumber);
 
-    const signIn = signInWithPhone(createPhoneNumber());
     fireEvent.press(await screen.findByLabelText('I already have a code'));
-    await signIn;
+    enterCode(await waitForCode(phoneNumber));
 
     expect(await screen.findByText('Choose your language')).toBeOnTheScreen();
   });

@@ -2,11 +2,14 @@ import { readLatestCode } from '@aljihu/dev/harness/builders/access';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { backend } from './backend';
 
-/** Goes from Welcome to the Code screen, and returns the code that the SMS holds. */
-export async function requestCode(phoneNumber: string, typedText = phoneNumber): Promise<string> {
+export async function submitPhoneNumber(text: string): Promise<void> {
   fireEvent.press(await screen.findByLabelText('Continue with phone number'));
-  fireEvent.changeText(await screen.findByLabelText('Phone number'), typedText);
+  fireEvent.changeText(await screen.findByLabelText('Phone number'), text);
   fireEvent.press(screen.getByLabelText('Send code'));
+}
+
+/** Waits for a code screen, and returns the code in the latest SMS to phoneNumber. */
+export async function waitForCode(phoneNumber: string): Promise<string> {
   await screen.findByLabelText('6-digit code');
   return readLatestCode(backend, phoneNumber);
 }
@@ -16,7 +19,8 @@ export function enterCode(code: string): void {
 }
 
 export async function signInWithPhone(phoneNumber: string): Promise<void> {
-  enterCode(await requestCode(phoneNumber));
+  await submitPhoneNumber(phoneNumber);
+  enterCode(await waitForCode(phoneNumber));
 }
 
 export async function openSetting(label: string | RegExp): Promise<void> {

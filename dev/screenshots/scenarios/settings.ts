@@ -1,5 +1,9 @@
 import type { Page } from '@playwright/test';
-import { createPendingDevice, createUser } from '../../harness/builders/access';
+import {
+  createPendingDevice,
+  createRecoveredDevice,
+  createUser,
+} from '../../harness/builders/access';
 import type { Scenario } from '../Scenario';
 
 async function openSetting(page: Page, name: string): Promise<void> {
@@ -39,7 +43,7 @@ export const scenarios: Scenario[] = [
       await page.getByRole('button', { name: 'Back' }).click();
       await openSetting(page, 'Help');
       await page.getByText('What is the Rail?').click();
-      await captureScreen('help', { height: 1500 });
+      await captureScreen('help', { height: 1300 });
     },
   },
   {
@@ -57,8 +61,12 @@ export const scenarios: Scenario[] = [
       await page.getByText('Choose from contacts').click();
       await page.getByLabel("Your contact's phone number").fill('0905 123 4567');
       await captureScreen('contactSetup');
-
-      await page.getByText('Save trusted contact').click();
+    },
+  },
+  {
+    name: 'recoveryChange',
+    async run({ page, backend, openApp, captureScreen }) {
+      await openApp({ user: await createUser(backend, { recoveryMethod: 'contact' }) });
       await openSetting(page, 'Account recovery');
       await page.getByText('Change your method').waitFor();
       await captureScreen('recoveryChange');
@@ -88,6 +96,20 @@ export const scenarios: Scenario[] = [
       await page.getByRole('button', { name: 'Remove Tecno Spark 20' }).click();
       await page.getByText('Remove device').waitFor();
       await captureScreen('removeDevice');
+    },
+  },
+  {
+    name: 'restrictedDevice',
+    async run({ page, backend, openApp, captureScreen }) {
+      await openApp({ user: await createRecoveredDevice(backend, await createUser(backend)) });
+      await openSetting(page, 'Devices');
+      await page.getByText('Your devices').waitFor();
+      await captureScreen('devicesRestricted');
+
+      await page.getByRole('button', { name: 'Back' }).click();
+      await openSetting(page, 'Account recovery');
+      await page.getByText('Change your method').waitFor();
+      await captureScreen('recoveryRestricted');
     },
   },
 ];

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Backend } from '../../harness/Backend';
 import { createPhoneNumber, createUser, readLatestCode } from '../../harness/builders/access';
+import { createAgent, findCase } from '../../harness/builders/support';
 import type { Scenario } from '../Scenario';
 
 function pressButton(page: Page, name: string): Promise<void> {
@@ -73,6 +74,18 @@ export const scenarios: Scenario[] = [
       await fillField(page, 'Your 12 words', `${user.recoveryPhrase}x`);
       await pressButton(page, 'Recover my account');
       await captureScreen('phraseRecovery');
+
+      const agent = await createAgent(backend);
+      const { id: caseId } = await findCase(agent, user.phoneNumber);
+      await agent.client.resolveDeviceCase({
+        caseId,
+        decision: 'approve',
+        note: 'Checked by call',
+      });
+      await fillField(page, 'Your 12 words', '');
+      await pressButton(page, 'Back');
+      await page.getByText('24-hour wait').waitFor();
+      await captureScreen('supportApproved');
     },
   },
   {
@@ -108,6 +121,16 @@ export const scenarios: Scenario[] = [
       await fillField(page, 'Your 12 words', user.recoveryPhrase);
       await captureScreen('accountLock');
 
+      await pressButton(page, 'Trusted contact');
+      await fillField(page, "Your contact's phone number", '0905 123 4567');
+      await captureScreen('accountLockByContact');
+
+      await pressButton(page, 'Send code');
+      await page.getByText('Enter the 6-digit code').waitFor();
+      await captureScreen('accountLockCode');
+
+      await pressButton(page, 'Back');
+      await pressButton(page, 'Recovery phrase');
       await pressButton(page, 'Lock my account');
       await page.getByText('Your account is locked').waitFor();
       await captureScreen('accountLocked');

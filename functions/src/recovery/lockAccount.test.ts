@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '@aljihu/contracts';
 import {
   createEscalatedDevice,
   createPhoneNumber,

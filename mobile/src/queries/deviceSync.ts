@@ -1,4 +1,4 @@
-import type { OperationInput } from '@aljihu/contracts';
+import type { OperationInput, PushToken } from '@aljihu/contracts';
 import { focusManager, onlineManager, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { usePlatform } from '../platform/usePlatform';

@@ -3,8 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../queries/permissions';
 import { Notice, PermissionNotice } from '../ui';
 
+interface NotificationPermissionNoticeProps {
+  /** Replaces the general reason for asking. */
+  message?: string;
+}
+
 /** Shows nothing once notifications are allowed. */
-export function NotificationPermissionNotice(): ReactNode {
+export function NotificationPermissionNotice({
+  message,
+}: NotificationPermissionNoticeProps): ReactNode {
   const { t } = useTranslation();
   const { status, requestPermission } = usePermission('notifications');
 
@@ -15,7 +22,7 @@ export function NotificationPermissionNotice(): ReactNode {
     status === 'undetermined' && (
       <Notice
         icon="notifications"
-        message={t('access.notifications.permissionMessage')}
+        message={message ?? t('access.notifications.permissionMessage')}
         action={{ label: t('access.notifications.allow'), onPress: requestPermission }}
       />
     )
