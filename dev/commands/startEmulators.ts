@@ -2,7 +2,12 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { bundleFunctions } from '@aljihu/functions/scripts/bundleFunctions';
 import emulatorConfig from '../../firebase.dev.json' with { type: 'json' };
-import { DEV_PORTS, DEV_PROJECT_ID, LOOPBACK_HOST } from '../environment/addresses';
+import {
+  AUTH_EMULATOR_URL,
+  DEV_PROJECT_ID,
+  FIRESTORE_EMULATOR_URL,
+  LOOPBACK_HOST,
+} from '../environment/addresses';
 import { CACHE_DIRECTORY, ROOT_DIRECTORY } from '../environment/directories';
 import { getFunctionUrl } from './getFunctionUrl';
 import { assertPortsAvailable, assertProgramInstalled } from './prerequisites';
@@ -66,8 +71,8 @@ export async function startEmulators(processes: ProcessGroup, host: string): Pro
     environment: { XDG_CONFIG_HOME: await createCliConfigDirectory() },
   });
   await Promise.all([
-    waitForServer(`http://${LOOPBACK_HOST}:${DEV_PORTS.auth}`),
-    waitForServer(`http://${LOOPBACK_HOST}:${DEV_PORTS.firestore}`),
+    waitForServer(AUTH_EMULATOR_URL),
+    waitForServer(FIRESTORE_EMULATOR_URL),
     // A preflight request also starts the function's worker.
     waitForServer(getFunctionUrl('handleAuthCall'), { method: 'OPTIONS' }),
     waitForServer(getFunctionUrl('handleWalletCall'), { method: 'OPTIONS' }),

@@ -13,6 +13,8 @@ export const DEV_PORTS = {
   preview: 8082,
 } as const;
 
+export const AUTH_EMULATOR_URL = `http://${LOOPBACK_HOST}:${DEV_PORTS.auth}`;
+export const FIRESTORE_EMULATOR_URL = `http://${LOOPBACK_HOST}:${DEV_PORTS.firestore}`;
 export const SANDBOX_URL = `http://${LOOPBACK_HOST}:${DEV_PORTS.sandbox}`;
 export const CONSOLE_URL = `http://${LOOPBACK_HOST}:${DEV_PORTS.console}`;
 export const PREVIEW_URL = `http://localhost:${DEV_PORTS.preview}`;

@@ -9,7 +9,13 @@ import {
   signInWithEmailAndPassword,
 } from 'firebase/auth';
 import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
-import { DEV_PORTS, DEV_PROJECT_ID, LOOPBACK_HOST, SANDBOX_URL } from '../environment/addresses';
+import {
+  AUTH_EMULATOR_URL,
+  DEV_PORTS,
+  DEV_PROJECT_ID,
+  LOOPBACK_HOST,
+  SANDBOX_URL,
+} from '../environment/addresses';
 import { createSandboxClient } from '../sandbox/sandboxClient';
 import type { Backend, Connection } from './Backend';
 
@@ -21,7 +27,7 @@ interface EmulatorConnection extends Connection {
 export function createEmulatorConnection(): EmulatorConnection {
   const app = initializeApp({ projectId: DEV_PROJECT_ID, apiKey: 'emulator' }, randomUUID());
   const auth = initializeAuth(app, { persistence: inMemoryPersistence });
-  connectAuthEmulator(auth, `http://${LOOPBACK_HOST}:${DEV_PORTS.auth}`, { disableWarnings: true });
+  connectAuthEmulator(auth, AUTH_EMULATOR_URL, { disableWarnings: true });
   const functions = getFunctions(app, FUNCTIONS_REGION);
   connectFunctionsEmulator(functions, LOOPBACK_HOST, DEV_PORTS.functions);
 

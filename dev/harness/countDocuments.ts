@@ -1,12 +1,13 @@
 import { mock } from 'node:test';
 import {
-  AggregateQuery,
+  type AggregateQuery,
   Firestore,
   Query,
   QuerySnapshot,
   Transaction,
   WriteBatch,
 } from 'firebase-admin/firestore';
+import { DEV_PROJECT_ID } from '../environment/addresses';
 
 export interface DocumentCounts {
   readCount: number;
@@ -21,13 +22,19 @@ function getReadCount(result: unknown): number {
   return result instanceof QuerySnapshot ? Math.max(1, result.size) : 1;
 }
 
+// firebase-admin exports AggregateQuery as a type only. Building a query makes no request.
+function getAggregateQueryPrototype(): AggregateQuery<Record<string, never>> {
+  const query = new Firestore({ projectId: DEV_PROJECT_ID }).collection('any').count();
+  return Object.getPrototypeOf(query) as AggregateQuery<Record<string, never>>;
+}
+
 /** Counts the Firestore documents that this process reads and writes while runWork runs. */
 export async function countDocuments(runWork: () => Promise<unknown>): Promise<DocumentCounts> {
   // DocumentReference.get calls Firestore.getAll, and every write goes through a WriteBatch.
   const readSpies = [
     mock.method(Firestore.prototype, 'getAll'),
     mock.method(Query.prototype, 'get'),
-    mock.method(AggregateQuery.prototype, 'get'),
+    mock.method(getAggregateQueryPrototype(), 'get'),
     mock.method(Transaction.prototype, 'get'),
     mock.method(Transaction.prototype, 'getAll'),
   ];

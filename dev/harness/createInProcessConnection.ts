@@ -1,10 +1,10 @@
 import { dispatchCall } from '@aljihu/functions/src/api/dispatchCall';
 import type { Call } from '@aljihu/functions/src/api/runOperation';
 import type { Dependencies } from '@aljihu/functions/src/dependencies';
-import { DEV_PORTS, LOOPBACK_HOST } from '../environment/addresses';
+import { AUTH_EMULATOR_URL, LOOPBACK_HOST } from '../environment/addresses';
 import type { Connection } from './Backend';
 
-const AUTH_API_URL = `http://${LOOPBACK_HOST}:${DEV_PORTS.auth}/identitytoolkit.googleapis.com/v1`;
+const AUTH_API_URL = `${AUTH_EMULATOR_URL}/identitytoolkit.googleapis.com/v1`;
 
 function copyThroughJson(value: unknown): unknown {
   return JSON.parse(JSON.stringify(value));

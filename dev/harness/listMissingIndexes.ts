@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import indexConfig from '../../firestore.indexes.json' with { type: 'json' };
-import { DEV_PORTS, LOOPBACK_HOST } from '../environment/addresses';
+import { FIRESTORE_EMULATOR_URL } from '../environment/addresses';
 
 interface IndexReport {
   index: { name: string; queryScope: string; fields: { fieldPath: string }[] };
@@ -21,7 +21,7 @@ function convertToDeclaration({ index: { name, queryScope, fields } }: IndexRepo
 export async function listMissingIndexes(projectId: string): Promise<object[]> {
   const query = `database=projects/${projectId}/databases/(default)`;
   const response = await fetch(
-    `http://${LOOPBACK_HOST}:${DEV_PORTS.firestore}/emulator/v1/projects/${projectId}:indexUsage?${query}`,
+    `${FIRESTORE_EMULATOR_URL}/emulator/v1/projects/${projectId}:indexUsage?${query}`,
   );
   if (!response.ok) {
     throw new Error(`indexUsage of projectId ${projectId} returned HTTP ${response.status}`);

@@ -7,7 +7,7 @@ import {
 import type { Dependencies } from '@aljihu/functions/src/dependencies';
 import { pollTransaction } from '@aljihu/functions/src/payments/pollTransaction';
 import { deleteApp } from 'firebase-admin/app';
-import { LOOPBACK_HOST } from '../environment/addresses';
+import { FIRESTORE_EMULATOR_URL, LOOPBACK_HOST } from '../environment/addresses';
 import { connectDevServices } from '../functions/connectDevServices';
 import { createSandboxClient } from '../sandbox/sandboxClient';
 import { startSandbox } from '../sandbox/startSandbox';
@@ -16,7 +16,7 @@ import { createInProcessConnection } from './createInProcessConnection';
 import { createServerFakes, type ServerFakes } from './createServerFakes';
 
 export interface InProcessBackendOptions {
-  /** Defaults to a new, empty project. */
+  /** Defaults to a new, empty project, whose documents close deletes. */
   projectId?: string;
   /** Defaults to a new sandbox on the manual clock, which queues its webhooks. */
   sandboxUrl?: string;
@@ -42,11 +42,12 @@ const DEFAULT_START_AT = Date.parse('2027-01-11T08:00:00Z');
 
 /** Runs the functions in this process on a manual clock, against the emulators and the sandbox. */
 export async function startInProcessBackend({
-  projectId = `demo-${randomUUID().slice(0, 18)}`,
+  projectId: existingProjectId,
   sandboxUrl,
   startAt = DEFAULT_START_AT,
   partnerTimeoutMs,
 }: InProcessBackendOptions = {}): Promise<InProcessBackend> {
+  const projectId = existingProjectId ?? `demo-${randomUUID().slice(0, 18)}`;
   const fakes = createServerFakes(startAt);
   const { clock, pollScheduler } = fakes;
   const sandboxServer = sandboxUrl
@@ -88,6 +89,12 @@ export async function startInProcessBackend({
     async close() {
       await sandboxServer.close();
       await deleteApp(backend.auth.app);
+      if (existingProjectId === undefined) {
+        await fetch(
+          `${FIRESTORE_EMULATOR_URL}/emulator/v1/projects/${projectId}/databases/(default)/documents`,
+          { method: 'DELETE' },
+        );
+      }
     },
   };
   return backend;
