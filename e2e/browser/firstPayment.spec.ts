@@ -1,8 +1,14 @@
 import { createPhoneNumber } from '@aljihu/dev/harness/builders/access';
 import { createAccountNumber, createCardNumber, getHolderName } from '@aljihu/dev/sandbox/testData';
 import { fillField, pressButton, waitForText } from '@aljihu/dev/screenshots/paymentSteps';
+import access from '@aljihu/mobile/src/i18n/locales/yo/access.json' with { type: 'json' };
+import activity from '@aljihu/mobile/src/i18n/locales/yo/activity.json' with { type: 'json' };
+import cards from '@aljihu/mobile/src/i18n/locales/yo/cards.json' with { type: 'json' };
+import common from '@aljihu/mobile/src/i18n/locales/yo/common.json' with { type: 'json' };
+import payments from '@aljihu/mobile/src/i18n/locales/yo/payments.json' with { type: 'json' };
 import { expect, test, type Page } from '@playwright/test';
-import { yo } from '../../mobile/src/i18n/locales/yo';
+
+const yo = { access, activity, cards, common, payments };
 
 async function readInboxCode(page: Page, phoneNumber: string) {
   const smsText = await page.locator('.list-item', { hasText: `To ${phoneNumber}` }).innerText();

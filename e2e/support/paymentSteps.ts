@@ -64,7 +64,7 @@ export async function renderTransferReview({
   };
 }
 
-/** Stands for a changed Settings document, which test files share and therefore cannot edit. */
+/** Simulates a changed Settings document, which test files share and therefore cannot edit. */
 export function overrideResponse(
   { firebase }: EmulatorPlatform,
   operation: OperationName,

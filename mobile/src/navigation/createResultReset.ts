@@ -9,12 +9,13 @@ import type { StackParams } from './routes';
 export function createResultReset(
   params: StackParams['Result'],
 ): (state: NavigationState) => NavigationAction {
-  return ({ routes: [tabsRoute] }) =>
+  return (state) =>
     CommonActions.reset({
+      ...state,
       index: 1,
-      // The same key keeps the tabs mounted, so Home is not loaded again.
+      // The first route keeps its key and nested state, so that no tab is mounted again.
       routes: [
-        { key: tabsRoute?.key, name: 'Tabs', params: { screen: 'Home' } },
+        { ...state.routes[0], name: 'Tabs', params: { screen: 'Home' } },
         { name: 'Result', params },
       ],
     });

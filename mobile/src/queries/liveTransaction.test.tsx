@@ -10,6 +10,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
 import { createRuntime } from '../runtime/createRuntime';
 import { RuntimeContext } from '../runtime/useRuntime';
+import { buildTransaction } from '../testing/buildTransaction';
 import { createQueryClient } from './createQueryClient';
 import { useLiveTransaction } from './liveTransaction';
 import { storeTransaction } from './transactionCache';
@@ -19,12 +20,7 @@ afterEach(() => jest.useRealTimers());
 
 /** Follows a Transaction that never changes on the server, and returns the recording client. */
 function followTransaction(fields: Partial<Transaction> = {}) {
-  const transaction = {
-    id: 'transaction-1',
-    version: 1,
-    status: 'pending',
-    ...fields,
-  } as Transaction;
+  const transaction = buildTransaction({ status: 'pending', ...fields });
   const platform = createFakePlatform();
   const runtime = createRuntime(platform);
   const queryClient = createQueryClient();

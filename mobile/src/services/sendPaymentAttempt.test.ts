@@ -2,11 +2,17 @@ import { ApiError } from '@aljihu/contracts';
 import { createFakePlatform } from '@aljihu/dev/fakes/createFakePlatform';
 import { ConnectionError } from '../platform/ConnectionError';
 import { createRuntime } from '../runtime/createRuntime';
+import { buildTransaction } from '../testing/buildTransaction';
 import { loadPaymentAttempts, type PaymentAttempt } from './paymentAttemptStorage';
 import { sendPaymentAttempt } from './sendPaymentAttempt';
 
-const ATTEMPT = { quoteId: 'quote-1', idempotencyKey: 'key-1' } as PaymentAttempt;
-const RESULT = { transaction: { id: 'transaction-1' } };
+const ATTEMPT: PaymentAttempt = {
+  quoteId: 'quote-1',
+  idempotencyKey: 'key-1',
+  request: { type: 'top_up', amountKobo: 200_000 },
+  payment: buildTransaction({ type: 'top_up' }),
+};
+const RESULT = { transaction: ATTEMPT.payment };
 
 function createSender(respond: () => unknown = () => RESULT) {
   const platform = createFakePlatform();

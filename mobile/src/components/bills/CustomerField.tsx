@@ -27,7 +27,7 @@ export function CustomerField({ kind, customer, recentPurchases }: CustomerField
   return (
     <Column gap="sm">
       {isPhoneBill ? (
-        <PhoneField label={t('activity.fields.phoneNumber')} leading={null} {...fieldProps} />
+        <PhoneField label={t('activity.fields.phoneNumber')} {...fieldProps} />
       ) : (
         <TextField
           label={t(`activity.fields.${kind === 'cable' ? 'smartcardNumber' : 'meterNumber'}`)}

@@ -1,5 +1,5 @@
 import { findLikelyBanks, normalizeSearchText, type Bank } from '@aljihu/contracts';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Avatar,
@@ -19,6 +19,10 @@ interface BankPickerProps {
   onSelect: (bank: Bank) => void;
 }
 
+interface BankRowProps extends Pick<BankPickerProps, 'onSelect'> {
+  bank: Bank;
+}
+
 // A partner can list hundreds of banks, and a tenth of them pass any check digit.
 const MAX_LIKELY_BANK_COUNT = 6;
 const MAX_LISTED_BANK_COUNT = 30;
@@ -27,6 +31,16 @@ const MAX_SEARCH_LENGTH = 40;
 function compactName(text: string): string {
   return normalizeSearchText(text).replace(/[^a-z0-9]/g, '');
 }
+
+const BankRow = memo(function BankRow({ bank, onSelect }: BankRowProps): ReactNode {
+  return (
+    <ListRow
+      title={bank.name}
+      leading={<Avatar name={bank.name} />}
+      onPress={() => onSelect(bank)}
+    />
+  );
+});
 
 export function BankPicker({ banks, accountNumber, onSelect }: BankPickerProps): ReactNode {
   const { t } = useTranslation();
@@ -64,12 +78,7 @@ export function BankPicker({ banks, accountNumber, onSelect }: BankPickerProps):
       ) : (
         <ListGroup>
           {matchingBanks.slice(0, MAX_LISTED_BANK_COUNT).map((bank) => (
-            <ListRow
-              key={bank.bankCode}
-              title={bank.name}
-              leading={<Avatar name={bank.name} />}
-              onPress={() => onSelect(bank)}
-            />
+            <BankRow key={bank.bankCode} bank={bank} onSelect={onSelect} />
           ))}
         </ListGroup>
       )}
