@@ -113,4 +113,20 @@ export const scenarios: Scenario[] = [
       await captureScreen('list-empty');
     },
   },
+  {
+    name: 'load-failed',
+    async run({ page, backend, openApp, captureScreen }) {
+      const phone = await openApp({
+        user: await createUser(backend),
+        preparePlatform: (platform) => platform.firebase.dropRequests('listDisputes'),
+      });
+      await openCaseList(page);
+      await page.getByRole('button', { name: 'Try again' }).waitFor();
+      await captureScreen('list-error');
+
+      await phone.evaluate((platform) => platform.network.setOnline(false));
+      await page.getByText('This needs a connection').waitFor();
+      await captureScreen('list-offline');
+    },
+  },
 ];

@@ -21,6 +21,16 @@ async function recordOutcome(agent, caseId, fields) {
   return agent.client.recordPaymentOutcome(await buildOutcomeInput(agent, caseId, fields));
 }
 
+async function startWithStuckPower(meterOutcome) {
+  const { backend, agent } = await startWithAgent();
+  const user = await createUserWithCard(backend);
+  const { reference } = await buyPower(user, { customerId: createMeterNumber(meterOutcome) });
+  await backend.sandbox.injectFault({ call: 'getOperation', effect: 'server_error' });
+  await skipToNextPoll(backend, STUCK_PAYMENT_AGE_MS);
+  const supportCase = await findCase(agent, reference);
+  return { agent, supportCase };
+}
+
 test('a confirmed success completes the payment and resolves the case', async () => {
   const { agent, caseId } = await startWithStuckTransfer();
 
@@ -65,13 +75,16 @@ test('confirming a charge of another amount lets the transfer continue', async (
   expect(await backend.sandbox.listDeliveries()).toHaveLength(1);
 });
 
+test('the success of a prepaid power purchase is refused without its token', async () => {
+  const { agent, supportCase } = await startWithStuckPower('pending');
+
+  await expect(recordOutcome(agent, supportCase.id, { outcome: 'success' })).rejects.toMatchObject({
+    code: 'invalid_input',
+  });
+});
+
 test('a token that never arrived is recorded on the receipt', async () => {
-  const { backend, agent } = await startWithAgent();
-  const user = await createUserWithCard(backend);
-  const { reference } = await buyPower(user, { customerId: createMeterNumber('lateToken') });
-  await backend.sandbox.injectFault({ call: 'getOperation', effect: 'server_error' });
-  await skipToNextPoll(backend, STUCK_PAYMENT_AGE_MS);
-  const supportCase = await findCase(agent, reference);
+  const { agent, supportCase } = await startWithStuckPower('lateToken');
   const token = '12345678901234567890';
 
   const { transaction } = await recordOutcome(agent, supportCase.id, { outcome: 'success', token });

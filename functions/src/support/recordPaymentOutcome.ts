@@ -1,4 +1,9 @@
-import { ApiError, type OperationInput, type OperationOutput } from '@aljihu/contracts';
+import {
+  ApiError,
+  isPowerTokenStep,
+  type OperationInput,
+  type OperationOutput,
+} from '@aljihu/contracts';
 import type { SupportContext } from '../api/context';
 import { recordConfirmedOutcome } from '../payments/recordConfirmedOutcome';
 import { resumeTransaction } from '../payments/resumeTransaction';
@@ -22,10 +27,18 @@ export async function recordPaymentOutcome(
       if (supportCase.category !== 'payments' || !transaction) {
         throw createUnavailableActionError(supportCase, 'has no blocked payment');
       }
-      if (findBlockedStep(supportCase, transaction)?.request.reference !== reference) {
+      const step = findBlockedStep(supportCase, transaction);
+      if (step?.request.reference !== reference) {
         throw new ApiError(
           'transaction_not_pending',
           `transactionId ${transaction.id} has no blocked step with the given reference`,
+        );
+      }
+      // A step opens one case, so a token that is still missing after it would go unnoticed.
+      if (outcome === 'success' && token === null && isPowerTokenStep(transaction, step)) {
+        throw new ApiError(
+          'invalid_input',
+          'token is null for a successful prepaid power purchase',
         );
       }
       return {

@@ -1,5 +1,6 @@
 import {
   formatNaira,
+  isPowerTokenStep,
   type OperationInput,
   type PartnerStep,
   type Transaction,
@@ -37,10 +38,10 @@ export function OutcomeDecision({ caseId, step, transaction }: OutcomeDecisionPr
   // Neither the outcome nor the amount has a default, so neither is recorded by accident.
   const [outcome, setOutcome] = useState<OutcomeInput['outcome'] | null>(null);
   const amountField = useField(parseAmountField);
-  const tokenField = useField((text) => parseTokenField(text, transaction.isTokenPending));
+  const hasToken = isPowerTokenStep(transaction, step);
+  const tokenField = useField((text) => parseTokenField(text, hasToken));
   const { reference } = step;
   const stepLabel = STEP_LABELS[step.name].toLowerCase();
-  const hasToken = step.name === 'fulfillment' && transaction.meter?.type === 'prepaid';
 
   function buildInput(note: string): OutcomeInput | null {
     if (outcome !== 'success') {
@@ -83,12 +84,7 @@ export function OutcomeDecision({ caseId, step, transaction }: OutcomeDecisionPr
             field={amountField}
           />
         )}
-        {outcome === 'success' && hasToken && (
-          <TextField
-            label={transaction.isTokenPending ? 'Power token' : 'Power token (optional)'}
-            field={tokenField}
-          />
-        )}
+        {outcome === 'success' && hasToken && <TextField label="Power token" field={tokenField} />}
       </DecisionDialog>
     </>
   );

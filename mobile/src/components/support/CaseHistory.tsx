@@ -12,7 +12,7 @@ export function CaseHistory({ history }: Pick<Dispute, 'history'>): ReactNode {
   const steps = history.map(({ status, message, createdAt }, index) => ({
     title: t(`support.events.${index === 0 ? 'reported' : status}`),
     caption: formatDateTime(createdAt),
-    tone: CASE_APPEARANCE[status].tone,
+    tone: index === history.length - 1 ? CASE_APPEARANCE[status].tone : 'info',
     message,
   }));
 

@@ -44,7 +44,9 @@ export function CaseStatusScreen({ route, navigation }: ScreenProps<'CaseStatus'
             )}
             <CaseReport dispute={dispute} transaction={transaction} />
             <CaseHistory history={dispute.history} />
-            {!dispute.isResolved && <NotificationPermissionNotice />}
+            {!dispute.isResolved && (
+              <NotificationPermissionNotice message={t('support.case.notificationReason')} />
+            )}
           </>
         )}
       </QueryState>
