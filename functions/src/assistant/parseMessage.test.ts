@@ -34,6 +34,7 @@ test.each([
     'pls trasnfer 4k to Mrs Adé-Bello',
     { intent: 'transfer', amountKobo: 400_000, recipientName: 'mrs adé-bello' },
   ],
+  ["send 1k to Ada's mum", { intent: 'transfer', amountKobo: 100_000, recipientName: "ada's mum" }],
   ['Kemi 3k', { intent: 'transfer', amountKobo: 300_000, recipientName: 'kemi' }],
   [
     'send 2k to my sister for data',

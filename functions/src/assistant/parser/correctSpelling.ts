@@ -46,13 +46,14 @@ function isLengthVariant(word: string, numberWord: string): boolean {
   );
 }
 
-/** Replaces a word that is in no vocabulary with the keyword that it misspells, if there is one. */
+/** Replaces a word that is in no vocabulary with the word that it inflects or misspells. */
 export function correctSpelling(token: Token): Token {
-  const { knownWords, keywords, numberWords } = getLexicon();
+  const { knownWords, inflections, keywords, numberWords } = getLexicon();
   if (token.kind !== 'word' || knownWords.has(token.text)) {
     return token;
   }
   const keyword =
+    inflections.find(([pattern]) => pattern.test(token.text))?.[1] ??
     keywords.find((candidate) => isMisspelling(token.text, candidate)) ??
     [...numberWords].find((candidate) => isLengthVariant(token.text, candidate));
   return keyword === undefined ? token : { ...token, text: keyword };

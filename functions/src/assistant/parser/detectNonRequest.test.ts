@@ -10,6 +10,8 @@ const MESSAGES_BY_KIND = {
     'kar ka biya dstv',
     'ba sai ka tura dubu biyu ba',
     'akwụla ụgwọ ọkụ',
+    'etinyekwazila kredit 500',
+    'kwụsị iziga Ada puku abụọ',
     'má ra dátà 1gb',
     "don't freeze my card",
   ],

@@ -106,6 +106,7 @@ export function isOutOfScope(message: Message, entities: Entities): boolean {
       'incoming',
       'pastQuestion',
     ) ||
+    hasSequence(message, ['freeze'], PAYMENT_VERBS, 4) ||
     findPhrases(message, ...PAYMENT_VERBS, 'move').some((verb) => hasOtherSubject(message, verb)) ||
     (remark !== undefined && !isReasonForRequest(message, entities, remark))
   );

@@ -88,6 +88,7 @@ test.each([
   ['load 0803 123 4567 500', 500],
   ['send 200 012 345 6789 gtb', 200],
   ['buy 500mb for 350', 350],
+  ['send 800 to Ada in room 204', 800],
   ['buy 9mobile airtime 100', 100],
   ['pay dstv 6000 with the card ending 4081', 6000],
   ['send 700 to Ada on the 25th of every month at 18:30', 700],

@@ -122,6 +122,7 @@ function isAmountMention(
     return true;
   }
   const isCount =
+    hasTagAt(message, startIndex - 1, 'numberLabel') ||
     hasTagAt(message, endIndex, ...COUNTED_NOUNS) ||
     /^(units|kwh)$/.test(getTextAt(message, endIndex));
   const isSingleToken = endIndex === startIndex + 1;

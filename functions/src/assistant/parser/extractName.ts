@@ -1,7 +1,14 @@
 import { MAX_PAYEE_NAME_LENGTH } from '@aljihu/contracts';
 import { getLexicon, type Tag } from './lexicon';
 import type { Message, Span } from './normalizeMessage';
-import { findPhrases, getTextAt, hasTag, hasTagAt, listFollowingIndexes } from './phraseQueries';
+import {
+  findPhrases,
+  getTextAt,
+  hasTag,
+  hasTagAt,
+  isCapitalizedAt,
+  listFollowingIndexes,
+} from './phraseQueries';
 
 /** What introduces a name, from the strongest evidence to the weakest. */
 const MARKERS = ['as', 'to', 'verb', 'possessive', 'for', 'none'] as const;
@@ -26,6 +33,10 @@ function isNameWord(message: Message, index: number): boolean {
   return message.phrasesByToken[index]?.length === 0 || hasTagAt(message, index, 'person');
 }
 
+function isLikelyName(message: Message, index: number): boolean {
+  return hasTagAt(message, index, 'person') || isCapitalizedAt(message, index);
+}
+
 function listNameSpans(message: Message): Span[] {
   const spans: Span[] = [];
   for (const index of message.tokens.keys()) {
@@ -33,8 +44,13 @@ function listNameSpans(message: Message): Span[] {
     if (!isNameWord(message, index)) {
       continue;
     }
-    if (lastSpan?.endIndex === index) {
-      lastSpan.endIndex += 1;
+    // "Ada's mum" and "Ada and Bola" stay whole, so that neither resolves to Ada.
+    const isJoined =
+      lastSpan?.endIndex === index - 1 &&
+      /^(s|and)$/.test(getTextAt(message, index - 1)) &&
+      isLikelyName(message, index);
+    if (lastSpan && (lastSpan.endIndex === index || isJoined)) {
+      lastSpan.endIndex = index + 1;
     } else {
       spans.push({ startIndex: index, endIndex: index + 1 });
     }
@@ -74,7 +90,7 @@ function createName(message: Message, span: Span): Name {
     .slice(span.startIndex, span.endIndex)
     .map(
       ({ separator, typedText }, offset) =>
-        (offset > 0 && separator === '-' ? '-' : ' ') + typedText,
+        (offset > 0 && /^-?$/.test(separator) ? separator : ' ') + typedText,
     )
     .join('');
   return {
@@ -84,26 +100,26 @@ function createName(message: Message, span: Span): Name {
   };
 }
 
+function endsLabel(message: Message, index: number): boolean {
+  const isPossessiveOrIdentifier = /^(s|\d{3,})$/.test(getTextAt(message, index));
+  return (
+    isPossessiveOrIdentifier || hasTagAt(message, index, ...OWNED_NOUNS, 'bank', 'for', 'please')
+  );
+}
+
 /** After "save ... as", any words are the name, even "Rent" or "Shop 2". */
 function listLabelSpans(message: Message): Span[] {
-  return findPhrases(message, 'as').flatMap((marker) => {
-    const indexes = listFollowingIndexes(message, marker, MAX_NAME_WORD_COUNT + 1);
-    const startIndex = indexes.find((index) => !hasTagAt(message, index, 'determiner'));
-    const endIndex =
-      indexes.find(
-        (index) =>
-          index !== startIndex &&
-          (/^(s|\d{3,})$/.test(getTextAt(message, index)) ||
-            hasTagAt(message, index, ...OWNED_NOUNS, 'bank', 'for', 'stopWord')),
-      ) ?? marker.endIndex + indexes.length;
-    const isLabel =
-      hasTag(message, 'save') &&
-      startIndex !== undefined &&
-      startIndex < endIndex &&
-      message.tokens[startIndex]?.kind === 'word' &&
-      !hasTagAt(message, startIndex, ...OWNED_NOUNS, 'ownPhone');
-    return isLabel ? [{ startIndex, endIndex }] : [];
-  });
+  const markers = hasTag(message, 'save') ? findPhrases(message, 'as') : [];
+  return markers
+    .map((marker) => {
+      const indexes = listFollowingIndexes(message, marker, MAX_NAME_WORD_COUNT);
+      return {
+        startIndex: marker.endIndex + (hasTagAt(message, marker.endIndex, 'determiner') ? 1 : 0),
+        endIndex:
+          indexes.find((index) => endsLabel(message, index)) ?? marker.endIndex + indexes.length,
+      };
+    })
+    .filter(({ startIndex, endIndex }) => startIndex < endIndex);
 }
 
 /** Finds the most likely name: a short run of words that are in no vocabulary, or are a relation. */

@@ -4,12 +4,13 @@ import {
   type AssistantPaymentType,
 } from '@aljihu/contracts';
 import { PHONE_ACCOUNT_BANK_SLUGS } from '../vocabulary/banks';
-import { isNameAndAmount, type PaymentIntent } from './classifyPayment';
+import type { PaymentIntent } from './classifyPayment';
 import type { Entities } from './extractEntities';
 import { findNamedProduct, isPhoneIdentifier } from './findProduct';
 import type { Tag } from './lexicon';
 import type { Message } from './normalizeMessage';
 import { findPhrases, hasTag, hasTagAt } from './phraseQueries';
+import { isNameAndAmount } from './sentencePatterns';
 
 export interface Slots {
   amountKobo?: number;

@@ -35,6 +35,7 @@ interface Lexicon {
   numeralGrammars: NumeralGrammar[];
   numberWords: Set<string>;
   knownWords: Set<string>;
+  inflections: [RegExp, string][];
   keywords: string[];
 }
 
@@ -129,6 +130,7 @@ function buildLexicon(): Lexicon {
       ...patterns.flatMap(({ wordChoices }) => wordChoices.flat()),
       ...numberWords,
     ]),
+    inflections: VOCABULARIES.flatMap(({ inflections }) => inflections ?? []),
     keywords: splitWords(keywordLists.join(' ')),
   };
 }

@@ -1,6 +1,6 @@
 import { correctSpelling } from './correctSpelling';
 import { getLexicon, type Tag } from './lexicon';
-import { getTextAt, hasTag, hasTagAt } from './phraseQueries';
+import { getTextAt, hasTag, hasTagAt, isCapitalizedAt } from './phraseQueries';
 import { TRANSPARENT_TAGS } from './tagGroups';
 import { tokenizeText, type Token } from './tokenizeText';
 
@@ -73,7 +73,7 @@ function isUsedAsName(message: Message, index: number): boolean {
   if (!hasTagAt(message, index, 'ambiguousName')) {
     return false;
   }
-  const isCapitalized = /^\p{Lu}/u.test(message.tokens[index]?.typedText ?? '');
+  const isCapitalized = isCapitalizedAt(message, index);
   const isDay = hasTagAt(message, index, 'weekday', 'month', 'today', 'tomorrow');
   return (
     getTextAt(message, index + 1) === 's' ||

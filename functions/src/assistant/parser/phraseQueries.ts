@@ -17,6 +17,10 @@ export function getTextAt(message: Message, index: number): string {
   return message.tokens[index]?.text ?? '';
 }
 
+export function isCapitalizedAt(message: Message, index: number): boolean {
+  return /^\p{Lu}/u.test(message.tokens[index]?.typedText ?? '');
+}
+
 export function listIndexes({ startIndex, endIndex }: Span): number[] {
   return Array.from({ length: endIndex - startIndex }, (_, offset) => startIndex + offset);
 }

@@ -35,6 +35,8 @@ type NounConcept =
   | 'rail'
   | 'card'
   | 'cardEnding'
+  /** Precedes a number that is not an amount: "room 204". */
+  | 'numberLabel'
   | 'phone'
   | 'ownPhone'
   /** "Me" or "mine", as the answer to "Which number?". */
@@ -196,6 +198,8 @@ export interface Vocabulary {
   /** January first. */
   months?: PhraseList[];
   numerals?: Numerals;
+  /** An unlisted word is read as the listed word of the first pattern that it matches. */
+  inflections?: [pattern: RegExp, word: string][];
   /** Space-separated words whose misspellings are corrected. */
   keywords?: string;
 }

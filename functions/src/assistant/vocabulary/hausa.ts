@@ -49,7 +49,7 @@ export const hausa: Vocabulary = {
       tarihin biya/biyan/kudi/kudina/asusuna, biye biye/biyen/biyena, harkoki, harkokina, rasiti,
       rasit`,
 
-    negator: 'ba na/zan, bana, bazan, ban, daina, bai kamata',
+    negator: 'ba na/zan, bana, bazan, ban, daina, bai kamata, babu',
     prohibitive: 'kada, kar, karka, karki, kadda, ba sai',
     prohibition: 'soke, na fasa, fasa, bar shi, barshi, ^ aa ^ ^',
     hypothetical: `^ idan/inda na/nayi/zan/aka, idan na/zan ${SEND}/${BUY}/biya/toshe/rufe, ^ in na, ^ da zan,
@@ -95,7 +95,7 @@ export const hausa: Vocabulary = {
     please: 'don/dan allah',
     speaker: 'ka, ki, ku, in, zan, ina, na',
     objectPronoun: 'masa, mata',
-    auxiliary: 'zai, zata, ya, sun, yana, tana',
+    auxiliary: 'zai, zata, ya, sun, yana, tana, ta',
     ambiguousName: 'dare, muna, tara',
     stopWord: `a, na, ta, ka, ki, ku, ni, in, ya, su, mu, da, shi, ita, sa, nan, din, dina, mana,
       masa, mata, don/dan allah, yanzu, maza, sauri, gaggawa, kuma, sannan, amma, cewa, za, zan,
@@ -161,5 +161,11 @@ export const hausa: Vocabulary = {
     halves: ['rabi'],
     teenPrefix: 'sha',
   },
+  // A noun takes its possessor as a suffix.
+  inflections: [
+    [/^asusu/, 'asusun'],
+    [/^kudin/, 'kudin'],
+    [/^(ciniki|cinikayya|m[au]amal)/, 'ciniki'],
+  ],
   keywords: 'tura aika lantarki asusuna tunatar kowace kowane dakatar ashirin hamsin talatin',
 };

@@ -61,7 +61,7 @@ export const pidgin: Vocabulary = {
     speaker: 'una',
     thirdPerson: 'e, dem, im',
     objectPronoun: 'am',
-    auxiliary: 'go, wan, say, dey, fit, suppose, bin',
+    auxiliary: 'go, wan, say, dey, fit, suppose, bin, talk',
     stopWord: `abeg, oya, o, oo, ooo, na, dey, don, am, dem, una, wey, say, sef, sha, jare, joor,
       biko, e, im, fit, sharp, small, come, finish, expire, comot, watch, ball, naw, nau, abi,
       inside, sharply, hand, cut, vex, sharperly, kuku, shey, wen, dia, dere, nko, wahala, tire,

@@ -83,9 +83,10 @@ export const yoruba: Vocabulary = {
     thirdPerson: 'won',
     auxiliary: 'yoo, maa, ti, fe',
     ambiguousName: 'ola, oni, lola, ojo, ebun, ranti',
-    stopWord: `jowo, joo, ejo, ejoo, dakun, ba mi, bami, ran mi lowo, iranlowo, mi, mo, o, e, a, n, wa,
-      won, re, yin, ni, ti, to, ki, pe, le, lo, lati, ati, naa, yii, yi, yen, awon, lori, ninu, inu,
-      bayii, bayi, nisisiyi, nisinyi, kiakia, kia, tete, sare, die, tan, tuntun, ounje, un, an, maa, tun`,
+    stopWord: `jowo, joo, ejo, ejoo, dakun, ba mi, bami, ran mi lowo, iranlowo, mi, mo, o, e, a, n,
+      wa, won, re, yin, ni, ti, to, ki, pe, le, lo, lati, ati, naa, yii, yi, yen, awon, lori, ninu,
+      inu, bayii, bayi, nisisiyi, nisinyi, kiakia, kia, tete, sare, die, tan, tuntun, ounje, un, an,
+      maa, tun, rara, gan, sugbon, tabi, nitori, nkan, nnkan, eyi, iyen, nibi, nibe, na`,
     token: 'tokinni',
     toSender: 'si/fun mi ^',
 

@@ -12,41 +12,56 @@ interface HubTabBarProps {
   onSelectTab: (tab: HubTab) => void;
 }
 
-/** Two rows of two, so that all four labels fit at 320 dp in every language. */
-export function HubTabBar({ items, selectedTab, onSelectTab }: HubTabBarProps): ReactNode {
+interface TabButtonProps {
+  tab: HubTab;
+  itemCount: number;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function TabButton({ tab, itemCount, isSelected, onPress }: TabButtonProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const label = t(`assistant.hub.tabs.${tab}`);
+  const color = isSelected ? 'onPrimary' : 'text';
+  const fillStyle = isSelected
+    ? { backgroundColor: colors.primary, borderColor: colors.primary }
+    : { backgroundColor: colors.surface, borderColor: colors.divider };
+
+  return (
+    <SpringPressable
+      accessibilityRole="tab"
+      accessibilityLabel={label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[styles.tab, fillStyle]}
+    >
+      <Icon name={HUB_TAB_ICONS[tab]} color={color} size={sizes.iconSmall} />
+      <Text variant="label" color={color} style={styles.label}>
+        {label}
+      </Text>
+      {itemCount > 0 && (
+        <Text variant="label" color={color}>
+          {itemCount}
+        </Text>
+      )}
+    </SpringPressable>
+  );
+}
+
+/** Two rows of two, so that all four labels fit at 320 dp in every language. */
+export function HubTabBar({ items, selectedTab, onSelectTab }: HubTabBarProps): ReactNode {
   return (
     <View accessibilityRole="tablist" style={styles.bar}>
-      {HUB_TABS.map((tab) => {
-        const isSelected = tab === selectedTab;
-        const label = t(`assistant.hub.tabs.${tab}`);
-        const itemCount = listTabItems(items, tab).length;
-        const color = isSelected ? 'onPrimary' : 'text';
-        const fillStyle = isSelected
-          ? { backgroundColor: colors.primary, borderColor: colors.primary }
-          : { backgroundColor: colors.surface, borderColor: colors.divider };
-        return (
-          <SpringPressable
-            key={tab}
-            accessibilityRole="tab"
-            accessibilityLabel={label}
-            aria-selected={isSelected}
-            onPress={() => onSelectTab(tab)}
-            style={[styles.tab, fillStyle]}
-          >
-            <Icon name={HUB_TAB_ICONS[tab]} color={color} size={sizes.iconSmall} />
-            <Text variant="label" color={color} style={styles.label}>
-              {label}
-            </Text>
-            {itemCount > 0 && (
-              <Text variant="label" color={color}>
-                {itemCount}
-              </Text>
-            )}
-          </SpringPressable>
-        );
-      })}
+      {HUB_TABS.map((tab) => (
+        <TabButton
+          key={tab}
+          tab={tab}
+          itemCount={listTabItems(items, tab).length}
+          isSelected={tab === selectedTab}
+          onPress={() => onSelectTab(tab)}
+        />
+      ))}
     </View>
   );
 }

@@ -1,0 +1,77 @@
+import type { Entities } from './extractEntities';
+import type { Message } from './normalizeMessage';
+import {
+  countUnknownWords,
+  findPhrases,
+  hasTag,
+  hasTagAt,
+  listFollowingIndexes,
+} from './phraseQueries';
+import { MONEY_NOUNS, PRODUCT_NOUNS } from './tagGroups';
+
+// ₦50. A number that is not a multiple of it, as in "testing 123", needs a verb to be an amount.
+const ROUND_AMOUNT_KOBO = 5000;
+
+export function hasRecipient({ name }: Entities): boolean {
+  return name?.marker === 'to' || name?.marker === 'verb';
+}
+
+/** True when every word is in the vocabulary or in the name, so the message has no other topic. */
+export function isFullyRecognized(message: Message, { name, identifiers }: Entities): boolean {
+  const isNameCertain = name !== undefined && (name.marker !== 'none' || identifiers.length > 0);
+  return countUnknownWords(message) <= (isNameCertain ? name.endIndex - name.startIndex : 0);
+}
+
+/** "5k to Ada" and "dstv 7012345678" are requests. "The dstv is 5k" and "which dstv?" are not. */
+export function isVerblessRequest(message: Message, entities: Entities): boolean {
+  const isDetailed = entities.hasAmount && entities.identifiers.length > 0;
+  return (
+    !hasTag(message, 'question', 'statement', 'show', 'balance') &&
+    (isDetailed || isFullyRecognized(message, entities))
+  );
+}
+
+/** True for a message such as "Ada 5k", which has nothing else. */
+export function isNameAndAmount({ tokens, phrases }: Message, { name, amount }: Entities): boolean {
+  const [mention] = amount.mentions;
+  return (
+    name?.startIndex === 1 &&
+    mention?.endIndex === tokens.length - 1 &&
+    phrases.every(({ tag }) => tag === 'person' || tag === 'naira') &&
+    mention.startIndex <= 3 &&
+    (mention.amountKobo ?? 0) % ROUND_AMOUNT_KOBO === 0
+  );
+}
+
+/** Tells whether a common verb, such as "put" or "give", has money as its object. */
+export function movesMoney(message: Message, { amount }: Entities): boolean {
+  const amountIndexes = new Set(amount.mentions.map(({ startIndex }) => startIndex));
+  return findPhrases(message, 'move').some((verb) =>
+    listFollowingIndexes(message, verb, 5).some(
+      (index) => amountIndexes.has(index) || hasTagAt(message, index, ...MONEY_NOUNS),
+    ),
+  );
+}
+
+/** In "send 5k to Ada for data" the product is only the reason for a transfer. */
+export function isProductOnlyPurpose(message: Message, entities: Entities): boolean {
+  const nouns = findPhrases(message, ...PRODUCT_NOUNS, 'bill');
+  const followsFor = (index: number): boolean =>
+    hasTagAt(message, hasTagAt(message, index - 1, 'determiner') ? index - 2 : index - 1, 'for');
+  return (
+    hasRecipient(entities) &&
+    !hasTag(message, 'buy', 'recharge') &&
+    nouns.length > 0 &&
+    nouns.every(
+      ({ startIndex }) =>
+        followsFor(startIndex) || hasTagAt(message, startIndex - 1, ...PRODUCT_NOUNS, 'bill'),
+    )
+  );
+}
+
+export function hasFillerWords({ phrasesByToken }: Message): boolean {
+  return phrasesByToken.some(
+    (phrases) =>
+      phrases.length > 0 && phrases.every(({ tag }) => tag === 'stopWord' || tag === 'negator'),
+  );
+}
