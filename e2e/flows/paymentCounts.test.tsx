@@ -4,10 +4,10 @@ import { sendTransfer } from '@aljihu/dev/harness/builders/payments';
 import { App } from '@aljihu/mobile/src/App';
 import * as avatarModule from '@aljihu/mobile/src/components/ui/Avatar';
 import * as listRowModule from '@aljihu/mobile/src/components/ui/ListRow';
-import { CACHE_STORAGE_KEY } from '@aljihu/mobile/src/queries/persistedCache';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { measureRenders } from 'reassure';
+import { waitUntilCached } from '../support/activitySteps';
 import { backend } from '../support/backend';
 import { createEmulatorPlatform, type EmulatorPlatform } from '../support/createEmulatorPlatform';
 import {
@@ -24,10 +24,9 @@ function recordOperations({ firebase: { calls } }: EmulatorPlatform) {
 }
 
 test('call count: a returning user sees Home after 0 calls', async () => {
-  const { platform, restartApp } = await renderAppWithCard();
-  await waitFor(async () =>
-    expect(await platform.cacheStorage.getItem(CACHE_STORAGE_KEY)).toContain('railKobo'),
-  );
+  const app = await renderAppWithCard();
+  const { platform, restartApp } = app;
+  await waitUntilCached(app, 'railKobo');
 
   // No call can succeed offline, so Home appears only if it waits for none.
   platform.network.setOnline(false);

@@ -1,7 +1,7 @@
 import { addCard } from '@aljihu/dev/harness/builders/cards';
 import { createAccountNumber, createCardNumber } from '@aljihu/dev/sandbox/testData';
-import { CACHE_STORAGE_KEY } from '@aljihu/mobile/src/queries/persistedCache';
 import { screen, waitFor } from '@testing-library/react-native';
+import { waitUntilCached } from '../support/activitySteps';
 import { backend } from '../support/backend';
 import { PAY_BUTTON, pressControl, renderTransferReview } from '../support/paymentSteps';
 
@@ -90,10 +90,9 @@ describe('a pending payment', () => {
   });
 
   test('its Live Activity ends after a restart', async () => {
-    const { platform, accountNumber, restartApp } = await renderPendingTransfer();
-    await waitFor(async () =>
-      expect(await platform.cacheStorage.getItem(CACHE_STORAGE_KEY)).toContain('liveStatuses'),
-    );
+    const app = await renderPendingTransfer();
+    const { platform, accountNumber, restartApp } = app;
+    await waitUntilCached(app, 'liveStatuses');
     await restartApp();
 
     await backend.sandbox.settleOperation(accountNumber);

@@ -5,13 +5,9 @@ import {
   SECOND_MS,
   type Transaction,
 } from '@aljihu/contracts';
-import { createFakePlatform } from '@aljihu/dev/fakes/createFakePlatform';
-import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
-import { createRuntime } from '../runtime/createRuntime';
-import { RuntimeContext } from '../runtime/useRuntime';
 import { buildTransaction } from '../testing/buildTransaction';
-import { createQueryClient } from './createQueryClient';
+import { createScreenWrapper } from '../testing/createScreenWrapper';
 import { useLiveTransaction } from './liveTransaction';
 import { storeTransaction } from './transactionCache';
 
@@ -21,9 +17,7 @@ afterEach(() => jest.useRealTimers());
 /** Follows a Transaction that never changes on the server, and returns the recording client. */
 function followTransaction(fields: Partial<Transaction> = {}) {
   const transaction = buildTransaction({ status: 'pending', ...fields });
-  const platform = createFakePlatform();
-  const runtime = createRuntime(platform);
-  const queryClient = createQueryClient();
+  const { platform, queryClient, wrapper } = createScreenWrapper();
   storeTransaction(queryClient, { transaction });
   platform.firebase.interceptCalls('getTransaction', () => ({ transaction }));
   platform.firebase.interceptCalls(
@@ -31,13 +25,7 @@ function followTransaction(fields: Partial<Transaction> = {}) {
     () => new Promise((resolve) => setTimeout(resolve, MAX_WAIT_TIMEOUT_MS, { transaction })),
   );
 
-  renderHook(() => useLiveTransaction(transaction.id), {
-    wrapper: ({ children }) => (
-      <RuntimeContext value={runtime}>
-        <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
-      </RuntimeContext>
-    ),
-  });
+  renderHook(() => useLiveTransaction(transaction.id), { wrapper });
   return platform.firebase;
 }
 

@@ -1,7 +1,7 @@
 import { formatNaira, type Plan } from '@aljihu/contracts';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, FieldMessage, ListGroup, ListRow } from '../ui';
+import { Button, FieldMessage, ListGroup, ListRow, Text } from '../ui';
 
 interface PlanListProps {
   plans: Plan[];
@@ -22,11 +22,9 @@ export const PlanList = memo(function PlanList({
   const [isExpanded, setIsExpanded] = useState(false);
   const visiblePlans = selectedPlan && !isExpanded ? [selectedPlan] : plans;
 
-  function describePlan({ planId, amountKobo, validityDays }: Plan): string {
-    const details = [formatNaira(amountKobo), t('payments.bill.validity', { count: validityDays })];
-    return [...details, ...(planId === currentPlanId ? [t('payments.bill.currentPlan')] : [])].join(
-      ' · ',
-    );
+  function describePlan({ planId, validityDays }: Plan): string {
+    const validity = t('payments.bill.validity', { count: validityDays });
+    return planId === currentPlanId ? `${validity} · ${t('payments.bill.currentPlan')}` : validity;
   }
 
   function handleSelect(planId: string): void {
@@ -45,6 +43,10 @@ export const PlanList = memo(function PlanList({
             key={plan.planId}
             title={plan.name}
             subtitle={describePlan(plan)}
+            accessibilityLabel={[plan.name, formatNaira(plan.amountKobo), describePlan(plan)].join(
+              ', ',
+            )}
+            trailing={<Text variant="bodyStrong">{formatNaira(plan.amountKobo)}</Text>}
             isSelected={plan === selectedPlan}
             onPress={() => handleSelect(plan.planId)}
           />

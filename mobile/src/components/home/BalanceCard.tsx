@@ -2,7 +2,7 @@ import type { Balances } from '@aljihu/contracts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { radii, sizes, spacing } from '../../constants/theme';
+import { radii, sizes, spacing, typography } from '../../constants/theme';
 import { useDateFormats } from '../../i18n/useDateFormats';
 import { useAppNavigation } from '../../navigation/routes';
 import { usePreferences } from '../../store/preferencesStore';
@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
   toggle: { marginVertical: -spacing.md, marginLeft: -spacing.xs },
   // The line keeps its height, so the tiles do not move when a refresh completes.
-  cachedAt: { minHeight: spacing.xl },
+  cachedAt: { minHeight: typography.caption.lineHeight, marginBottom: spacing.sm },
   actions: { flexWrap: 'wrap' },
   action: { flexGrow: 1 },
   points: {
