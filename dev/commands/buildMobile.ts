@@ -4,5 +4,6 @@ import { runCommand } from './runCommand';
 await runCommand(async (processes) => {
   process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
   // A warm Metro cache ignores EXPO_PUBLIC_USE_RN_FETCH, hence --clear.
-  await processes.runTask('expo', ['export', '--source-maps=external', '--clear', 'mobile']);
+  const exportCommand = ['expo', 'export', '--clear', '--source-maps'];
+  await processes.runTask('npm', ['exec', '--no', '--workspace=mobile', '--', ...exportCommand]);
 });
