@@ -4,7 +4,7 @@ import { sendTransfer } from '@aljihu/dev/harness/builders/payments';
 import { App } from '@aljihu/mobile/src/App';
 import * as avatarModule from '@aljihu/mobile/src/components/ui/Avatar';
 import * as listRowModule from '@aljihu/mobile/src/components/ui/ListRow';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { measureRenders } from 'reassure';
 import { waitUntilCached } from '../support/activitySteps';
