@@ -11,7 +11,7 @@ import { cardHandlers } from './handlers/cardHandlers';
 import { paymentHandlers } from './handlers/paymentHandlers';
 import { disputeHandlers } from './handlers/supportHandlers';
 import { parseRequest } from './parseRequest';
-import { runOperation, type Call } from './runOperation';
+import { releaseOutputAfterCheck, runOperation, type Call } from './runOperation';
 import { rejectReplay, requireSignature } from './signatureChecks';
 
 const handlers: Handlers<WalletContext, WalletOperationName> = {
@@ -54,13 +54,7 @@ export async function dispatchWalletCall(
   };
 
   if (request.definition.kind === 'read') {
-    // A read has no effect, so it shares the device check's round trip. A failed check replaces
-    // its output or its error.
-    const [, output] = await Promise.all([
-      devicePromise,
-      runOperation(handlers, context, request).finally(() => devicePromise),
-    ]);
-    return output;
+    return releaseOutputAfterCheck(devicePromise, runOperation(handlers, context, request));
   }
 
   const device = await devicePromise;

@@ -21,3 +21,15 @@ export async function runOperation<Name extends string, Context>(
   const output = await handlers[operation](context, input as never);
   return definition.output.parse(output);
 }
+
+/**
+ * A read has no effect, so it can share the round trip of its access check. A failed check
+ * replaces the read's output or error.
+ */
+export async function releaseOutputAfterCheck(
+  accessCheck: Promise<unknown>,
+  pendingOutput: Promise<unknown>,
+): Promise<unknown> {
+  const [, output] = await Promise.all([accessCheck, pendingOutput.finally(() => accessCheck)]);
+  return output;
+}
