@@ -15,7 +15,7 @@ import type { TimeRange } from './periods';
 export interface TransactionFilter {
   type: AssistantPaymentType | undefined;
   range: TimeRange | undefined;
-  /** A Transaction matches when it has any of these. Empty matches all. */
+  /** A Transaction matches when it holds one of these. An empty list matches all. */
   searchTokens: string[];
 }
 

@@ -22,7 +22,11 @@ export function isCapitalizedAt(message: Message, index: number): boolean {
 }
 
 export function listIndexes({ startIndex, endIndex }: Span): number[] {
-  return Array.from({ length: endIndex - startIndex }, (_, offset) => startIndex + offset);
+  const indexes: number[] = [];
+  for (let index = startIndex; index < endIndex; index += 1) {
+    indexes.push(index);
+  }
+  return indexes;
 }
 
 /** Returns the indexes of up to tokenCount tokens after span, within its clause. */

@@ -113,7 +113,12 @@ function readSum(cursor: Cursor): NumberReading | undefined {
 export function readNumber(message: Message, index: number): NumberReading | undefined {
   const { numeralGrammars, numberWords } = getLexicon();
   const word = getTextAt(message, index);
-  if (!numberWords.has(word) && !numberWords.has(getTextAt(message, index + 1))) {
+  const isPrefix =
+    INTEGER_PATTERN.test(word) ||
+    numeralGrammars.some(({ article, teenPrefix }) => word === article || word === teenPrefix);
+  const startsNumberWords =
+    numberWords.has(word) || (isPrefix && numberWords.has(getTextAt(message, index + 1)));
+  if (!startsNumberWords) {
     return INTEGER_PATTERN.test(word) ? { value: Number(word), endIndex: index + 1 } : undefined;
   }
   return numeralGrammars
