@@ -3,7 +3,8 @@ import { createUserWithCard } from '@aljihu/dev/harness/builders/cards';
 import { createAccountNumber, getHolderName } from '@aljihu/dev/sandbox/testData';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { backend } from '../support/backend';
-import { confirmFeeSheet, openFeeSheet, pressControl } from '../support/cardSteps';
+import { confirmFeeSheet, openFeeSheet } from '../support/cardSteps';
+import { fillField, pressControl } from '../support/paymentSteps';
 import { renderSignedInApp } from '../support/renderApp';
 
 test('acceptance 2: the ₦100 card fee is shown before confirming, and listed in Activity', async () => {
@@ -28,10 +29,10 @@ test('acceptance 3: a frozen card is listed as unavailable, and Review cannot be
   const accountNumber = createAccountNumber();
 
   await pressControl('Send');
-  fireEvent.changeText(await screen.findByLabelText('Account number'), accountNumber);
+  await fillField('Account number', accountNumber);
   await pressControl('GTBank');
   await screen.findByText(getHolderName(accountNumber));
-  fireEvent.changeText(screen.getByLabelText('Amount'), '2000');
+  await fillField('Amount', '2000');
   fireEvent.press(screen.getByLabelText('Continue'));
 
   const sourceLabel = `Verve •••• ${user.card.last4}, Unavailable: frozen`;

@@ -4,15 +4,15 @@ import {
   type UserOptions,
 } from '@aljihu/dev/harness/builders/access';
 import { createCardNumber, type CardOutcome } from '@aljihu/dev/sandbox/testData';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { backend } from '../support/backend';
 import {
   confirmFeeSheet,
   getCardTileLabel,
   openFeeSheet,
-  pressControl,
   pressSheetButton,
 } from '../support/cardSteps';
+import { fillField, pressControl } from '../support/paymentSteps';
 import { renderSignedInApp } from '../support/renderApp';
 
 async function renderFeeSheet(outcome?: CardOutcome, userOptions?: UserOptions) {
@@ -46,10 +46,7 @@ test('recovery set-up comes between the fee sheet and the form', async () => {
   await confirmFeeSheet(platform, { cardNumber });
   await pressControl(/^Trusted contact/);
   expect(platform.browser.openedUrls).toEqual([]);
-  fireEvent.changeText(
-    await screen.findByLabelText("Your contact's phone number"),
-    createPhoneNumber(),
-  );
+  await fillField("Your contact's phone number", createPhoneNumber());
   await pressControl('Save trusted contact');
 
   await expectCardAddedOnce(cardNumber);

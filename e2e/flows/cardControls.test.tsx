@@ -6,7 +6,8 @@ import {
 import { sendTransfer } from '@aljihu/dev/harness/builders/payments';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { backend } from '../support/backend';
-import { openCardDetail, pressControl, pressSheetButton } from '../support/cardSteps';
+import { openCardDetail, pressSheetButton } from '../support/cardSteps';
+import { fillField, pressControl } from '../support/paymentSteps';
 import { renderSignedInApp } from '../support/renderApp';
 
 async function renderCardDetail(prepareUser?: (user: TestUserWithCard) => Promise<unknown>) {
@@ -35,7 +36,7 @@ function setFreezeSwitch(isFrozen: boolean) {
 
 async function savePaymentLimit(text: string) {
   await pressControl(/^Limits/);
-  fireEvent.changeText(await screen.findByLabelText('Limit for one payment'), text);
+  await fillField('Limit for one payment', text);
   await pressControl('Save limits');
 }
 
@@ -84,7 +85,7 @@ test('a saved nickname appears on the tile', async () => {
   await renderCardDetail();
 
   await pressControl(/^Nickname/);
-  fireEvent.changeText(await screen.findByLabelText('Card nickname'), ' Owó  ọjà ');
+  await fillField('Card nickname', ' Owó  ọjà ');
   await pressSheetButton('Save');
 
   expect(await screen.findByLabelText(/^Owó ọjà, First Bank/)).toBeOnTheScreen();
@@ -94,7 +95,7 @@ test('a nickname that holds a card number is not sent', async () => {
   const { platform, user } = await renderCardDetail();
 
   await pressControl(/^Nickname/);
-  fireEvent.changeText(await screen.findByLabelText('Card nickname'), user.cardNumber);
+  await fillField('Card nickname', user.cardNumber);
   await pressSheetButton('Save');
 
   expect(await screen.findByText(/Remove the card number/)).toBeOnTheScreen();

@@ -1,10 +1,11 @@
 import { createUser, type TestUser } from '@aljihu/dev/harness/builders/access';
 import { createUserWithCard, submitVerification } from '@aljihu/dev/harness/builders/cards';
 import { createBvn } from '@aljihu/dev/sandbox/testData';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { backend } from '../support/backend';
-import { openCardDetail, pressControl } from '../support/cardSteps';
+import { openCardDetail } from '../support/cardSteps';
 import { createEmulatorPlatform } from '../support/createEmulatorPlatform';
+import { fillField, pressControl } from '../support/paymentSteps';
 import { renderSignedInApp } from '../support/renderApp';
 
 async function renderVerification(user?: TestUser) {
@@ -14,7 +15,7 @@ async function renderVerification(user?: TestUser) {
 }
 
 async function enterBvn(text: string) {
-  fireEvent.changeText(await screen.findByLabelText('BVN (11 digits)'), text);
+  await fillField('BVN (11 digits)', text);
   await pressControl('Continue');
 }
 
@@ -47,7 +48,7 @@ test('a limit above the basic tier asks for verification, then saves after the p
   const { platform } = await renderSignedInApp(user);
   await openCardDetail(user.card);
   await pressControl(/^Limits/);
-  fireEvent.changeText(await screen.findByLabelText('Daily limit'), '150,000');
+  await fillField('Daily limit', '150,000');
 
   await passVerification();
   await pressControl('Save limits');

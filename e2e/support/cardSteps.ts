@@ -1,18 +1,13 @@
 import type { Card } from '@aljihu/contracts';
 import type { BrowserResult } from '@aljihu/mobile/src/platform/Platform';
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { backend } from './backend';
 import type { EmulatorPlatform } from './createEmulatorPlatform';
+import { pressControl } from './paymentSteps';
 
 interface CardFormOptions {
   cardNumber?: string;
   browserResult?: BrowserResult;
-}
-
-/** Waits until the control is enabled, then presses it. */
-export async function pressControl(label: string | RegExp): Promise<void> {
-  await waitFor(() => expect(screen.getByLabelText(label)).toBeEnabled());
-  fireEvent.press(screen.getByLabelText(label));
 }
 
 export async function openFeeSheet(): Promise<void> {

@@ -1,7 +1,7 @@
 import { LAGOS_UTC_OFFSET_MS } from '../time/lagosCalendar';
 import type { Card } from './card';
 
-export type CardUnavailableReason = 'issued' | 'expired' | 'frozen';
+type CardUnavailableReason = 'issued' | 'expired' | 'frozen';
 
 /** A card is valid until the end of its expiry month in Lagos. */
 export function isCardExpired(

@@ -12,7 +12,7 @@ export interface CardLimitBounds {
   verifiedMaxLimits: CardLimits;
 }
 
-export interface CardLimitViolation {
+interface CardLimitViolation {
   code:
     | 'limit_below_minimum'
     | 'limit_above_maximum'

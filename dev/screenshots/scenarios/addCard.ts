@@ -46,6 +46,9 @@ export const scenarios: Scenario[] = [
       const { page, captureScreen } = context;
       const phone = await openFeeSheet(context);
       await captureScreen('fee-sheet');
+      await pressButton(page, 'Add card');
+      await waitForText(page, "The card form wasn't finished");
+      await captureScreen('form-closed');
       await submitForm(context, phone, 'foreign', () => captureScreen('checking'));
       await waitForText(page, 'Use a card from a Nigerian bank');
       await captureScreen('refused');

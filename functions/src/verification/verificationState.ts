@@ -8,7 +8,7 @@ import { loadDocuments, requireDocument } from '../database/loadDocuments';
 const MAX_FAILED_ATTEMPT_COUNT = 3;
 const ATTEMPT_RESET_DELAY_MS = DAY_MS;
 
-export interface VerificationState {
+interface VerificationState {
   user: UserDocument;
   /** Undefined before the first submission. */
   verification: VerificationDocument | undefined;

@@ -21,7 +21,7 @@ import { homeQueryKey } from './transactionCache';
 export type CardList = OperationOutput<'listCards'>;
 export type CardMutation<Variables = void> = UseMutationResult<Card, Error, Variables>;
 
-export const cardsQueryKey = ['cards'];
+const cardsQueryKey = ['cards'];
 export const cardLimitsQueryKey = ['cardLimits'];
 
 /** The server derives these queries from the cards and the tier. */
