@@ -31,7 +31,7 @@ export const scenarios: Scenario[] = [
         await openSetting(page, name);
         const closeButton = page.getByRole('button', { name: 'Close' });
         await closeButton.waitFor();
-        await captureScreen(`${stateName}Sheet`);
+        await captureScreen(`${stateName}-sheet`);
         await closeButton.click();
         await closeButton.waitFor({ state: 'detached' });
       }
@@ -47,12 +47,12 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    name: 'recoverySetup',
+    name: 'recovery-setup',
     async run({ page, backend, openApp, captureScreen }) {
       const phone = await openApp({ user: await createUser(backend, { recoveryMethod: 'none' }) });
       await openSetting(page, 'Account recovery');
       await page.getByText('Protect your account first').waitFor();
-      await captureScreen('recoverySetup');
+      await captureScreen('recovery-setup');
 
       await page.getByRole('button', { name: 'Trusted contact' }).click();
       await phone.evaluate(({ contacts }) => {
@@ -60,23 +60,23 @@ export const scenarios: Scenario[] = [
       });
       await page.getByText('Choose from contacts').click();
       await page.getByLabel("Your contact's phone number").fill('0905 123 4567');
-      await captureScreen('contactSetup');
+      await captureScreen('contact-setup');
     },
   },
   {
-    name: 'recoveryChange',
+    name: 'recovery-change',
     async run({ page, backend, openApp, captureScreen }) {
       await openApp({ user: await createUser(backend, { recoveryMethod: 'contact' }) });
       await openSetting(page, 'Account recovery');
       await page.getByText('Change your method').waitFor();
-      await captureScreen('recoveryChange');
+      await captureScreen('recovery-change');
 
       await page.getByRole('button', { name: 'Recovery phrase' }).click();
       await captureScreen('phrase');
 
       await page.getByText("I've written them down").click();
       await page.getByText('Save recovery phrase').click();
-      await captureScreen('phraseCheck');
+      await captureScreen('phrase-check');
     },
   },
   {
@@ -86,7 +86,7 @@ export const scenarios: Scenario[] = [
       await createPendingDevice(backend, user);
       await openApp({ user });
       await page.getByText('Is this you signing in?').waitFor();
-      await captureScreen('approvalRequest');
+      await captureScreen('approval-request');
 
       await page.getByRole('button', { name: 'Close' }).click();
       await openSetting(page, 'Devices');
@@ -95,21 +95,21 @@ export const scenarios: Scenario[] = [
 
       await page.getByRole('button', { name: 'Remove Tecno Spark 20' }).click();
       await page.getByText('Remove device').waitFor();
-      await captureScreen('removeDevice');
+      await captureScreen('remove-device');
     },
   },
   {
-    name: 'restrictedDevice',
+    name: 'restricted-device',
     async run({ page, backend, openApp, captureScreen }) {
       await openApp({ user: await createRecoveredDevice(backend, await createUser(backend)) });
       await openSetting(page, 'Devices');
       await page.getByText('Your devices').waitFor();
-      await captureScreen('devicesRestricted');
+      await captureScreen('devices-restricted');
 
       await page.getByRole('button', { name: 'Back' }).click();
       await openSetting(page, 'Account recovery');
       await page.getByText('Change your method').waitFor();
-      await captureScreen('recoveryRestricted');
+      await captureScreen('recovery-restricted');
     },
   },
 ];

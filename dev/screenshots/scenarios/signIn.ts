@@ -22,7 +22,7 @@ async function signIn(page: Page, backend: Backend, phoneNumber: string): Promis
 
 export const scenarios: Scenario[] = [
   {
-    name: 'newAccount',
+    name: 'new-account',
     async run({ page, backend, openApp, captureScreen }) {
       const phone = await openApp();
       const phoneNumber = createPhoneNumber();
@@ -32,29 +32,29 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'Continue with phone number');
       await fillField(page, 'Phone number', '0803 123');
       await pressButton(page, 'Send code');
-      await captureScreen('phoneError');
+      await captureScreen('phone-error');
 
       await fillField(page, 'Phone number', phoneNumber);
       await pressButton(page, 'Send code');
       await fillField(page, '6-digit code', '000000');
       await page.getByText('Wrong or expired code').waitFor();
-      await captureScreen('codeRefused');
+      await captureScreen('code-refused');
 
       const restoreRequests = await phone.evaluateHandle(({ firebase }) =>
         firebase.dropRequests('verifySignInCode'),
       );
       await fillField(page, '6-digit code', await readLatestCode(backend, phoneNumber));
       await page.getByText('Your code is still valid').waitFor();
-      await captureScreen('codeUnanswered');
+      await captureScreen('code-unanswered');
 
       await restoreRequests.evaluate((restore) => restore());
       await pressButton(page, 'Try again');
       await page.getByText('Choose your language').waitFor();
-      await captureScreen('firstRun');
+      await captureScreen('first-run');
     },
   },
   {
-    name: 'newDevice',
+    name: 'new-device',
     async run({ page, backend, openApp, captureScreen }) {
       const user = await createUser(backend);
       await openApp();
@@ -73,7 +73,7 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'Use my recovery phrase');
       await fillField(page, 'Your 12 words', `${user.recoveryPhrase}x`);
       await pressButton(page, 'Recover my account');
-      await captureScreen('phraseRecovery');
+      await captureScreen('phrase-recovery');
 
       const agent = await createAgent(backend);
       const { id: caseId } = await findCase(agent, user.phoneNumber);
@@ -85,18 +85,18 @@ export const scenarios: Scenario[] = [
       await fillField(page, 'Your 12 words', '');
       await pressButton(page, 'Back');
       await page.getByText('24-hour wait').waitFor();
-      await captureScreen('supportApproved');
+      await captureScreen('support-approved');
     },
   },
   {
-    name: 'contactRecovery',
+    name: 'contact-recovery',
     async run({ page, backend, openApp, captureScreen }) {
       const user = await createUser(backend, { recoveryMethod: 'contact' });
       await openApp();
       await signIn(page, backend, user.phoneNumber);
       await pressButton(page, 'Use my trusted contact');
       await page.getByText('Call them and ask for it').waitFor();
-      await captureScreen('contactRecovery');
+      await captureScreen('contact-recovery');
 
       const { devices } = await user.client.listDevices({});
       for (const { id } of devices.filter((device) => device.status === 'pending')) {
@@ -108,7 +108,7 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    name: 'accountLock',
+    name: 'account-lock',
     async run({ page, backend, openApp, captureScreen }) {
       const user = await createUser(backend);
       await user.client.revokeDevice({ deviceId: user.deviceId });
@@ -119,21 +119,21 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'Lost your phone?');
       await fillField(page, "Your account's phone number", user.phoneNumber);
       await fillField(page, 'Your 12 words', user.recoveryPhrase);
-      await captureScreen('accountLock');
+      await captureScreen('account-lock');
 
       await pressButton(page, 'Trusted contact');
       await fillField(page, "Your contact's phone number", '0905 123 4567');
-      await captureScreen('accountLockByContact');
+      await captureScreen('account-lock-by-contact');
 
       await pressButton(page, 'Send code');
       await page.getByText('Enter the 6-digit code').waitFor();
-      await captureScreen('accountLockCode');
+      await captureScreen('account-lock-code');
 
       await pressButton(page, 'Back');
       await pressButton(page, 'Recovery phrase');
       await pressButton(page, 'Lock my account');
       await page.getByText('Your account is locked').waitFor();
-      await captureScreen('accountLocked');
+      await captureScreen('account-locked');
     },
   },
 ];
