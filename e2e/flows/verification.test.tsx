@@ -65,6 +65,17 @@ test('a phone number in the BVN field is named as one', async () => {
   expect(await screen.findByText('That is a phone number. Enter your BVN.')).toBeOnTheScreen();
 });
 
+test('Back on the selfie step returns to the typed BVN', async () => {
+  await renderVerification();
+  const bvn = createBvn();
+  await enterBvn(bvn);
+  await screen.findByLabelText('Take selfie');
+
+  await pressControl('Back');
+
+  expect(await screen.findByLabelText('BVN (11 digits)')).toHaveDisplayValue(bvn);
+});
+
 test('a denied camera leads to Settings, and works on return', async () => {
   const { platform } = await renderVerification();
   platform.camera.permission.status = 'denied';

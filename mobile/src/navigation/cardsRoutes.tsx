@@ -19,11 +19,7 @@ export const cardsRoutes: AreaRoutes = {
   signedIn: (
     <>
       <Stack.Screen name="AddCard" component={AddCardScreen} />
-      <Stack.Screen
-        name="CardDetail"
-        component={CardDetailScreen}
-        getId={({ params }) => params.cardId}
-      />
+      <Stack.Screen name="CardDetail" component={CardDetailScreen} />
       <Stack.Screen name="CardLimits" component={CardLimitsScreen} />
       <Stack.Screen name="IssueCard" component={IssueCardScreen} />
       <Stack.Screen name="Verification" component={VerificationScreen} />

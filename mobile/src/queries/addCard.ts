@@ -116,7 +116,7 @@ export function useAddCardFlow(feeKobo: number, onError: (error: Error) => void)
   const stepMutation = useMutation({ mutationFn: useStepRunner(feeKobo) });
   const cancellation = useMutation({ mutationFn: useCancelForm() });
 
-  // If this request is lost, the server's daily job cancels the form.
+  // If this request is lost, the server's hourly job cancels the form.
   const cancelOpenForm = useEffectEvent(() => {
     if ('formId' in step) {
       cancellation.mutate(step.formId);

@@ -12,16 +12,11 @@ interface SelfieCaptureStepProps {
   /** Replaces the heading, so that the camera stays in view on a small phone. */
   notice: ReactNode;
   onCapture: (selfieBase64: string) => void;
-  onBack: () => void;
 }
 
 type CameraStatus = 'starting' | 'ready' | 'capturing' | 'failed';
 
-export function SelfieCaptureStep({
-  notice,
-  onCapture,
-  onBack,
-}: SelfieCaptureStepProps): ReactNode {
+export function SelfieCaptureStep({ notice, onCapture }: SelfieCaptureStepProps): ReactNode {
   const { t } = useTranslation();
   const { SelfieView } = usePlatform().camera;
   const permission = usePermission('camera');
@@ -45,7 +40,7 @@ export function SelfieCaptureStep({
   );
 
   return (
-    <Screen title={t('cards.verification.title')} footer={footer} onBack={onBack}>
+    <Screen title={t('cards.verification.title')} footer={footer}>
       {notice ?? <StepHeading stepName="selfie" />}
       {permission.status === 'denied' && <PermissionNotice permission="camera" />}
       {permission.status === 'undetermined' && (

@@ -40,11 +40,7 @@ export function SelfieReviewStep({
     </>
   );
   return (
-    <Screen
-      title={t('cards.verification.title')}
-      footer={footer}
-      onBack={isSubmitting ? undefined : onRetake}
-    >
+    <Screen title={t('cards.verification.title')} footer={footer}>
       <ErrorNotice error={error} />
       {notice ?? (
         <Introduction

@@ -1,6 +1,7 @@
 import { parseBvn, type Verification } from '@aljihu/contracts';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useInterceptBack } from '../../hooks/useInterceptBack';
 import { usePermission } from '../../queries/permissions';
 import { useSubmitVerification } from '../../queries/verification';
 import { useParsedField } from '../access/useParsedField';
@@ -28,6 +29,10 @@ export function VerificationForm({ verification }: VerificationFormProps): React
   // A failure stays on screen until the user enters a new BVN or takes a new selfie.
   const hasFailure = verification.failureReason !== null && verification !== correctedVerification;
   const notice = hasFailure ? <FailureNotice verification={verification} /> : null;
+
+  useInterceptBack(bvn !== null, () =>
+    selfieBase64 === null ? setBvn(null) : setSelfieBase64(null),
+  );
 
   function handleBvnEntered(): void {
     const enteredBvn = validateField();
@@ -58,9 +63,7 @@ export function VerificationForm({ verification }: VerificationFormProps): React
       return <BvnStep fieldProps={fieldProps} notice={notice} onContinue={handleBvnEntered} />;
     }
     if (selfieBase64 === null) {
-      return (
-        <SelfieCaptureStep notice={notice} onCapture={handleCapture} onBack={() => setBvn(null)} />
-      );
+      return <SelfieCaptureStep notice={notice} onCapture={handleCapture} />;
     }
     return (
       <SelfieReviewStep
@@ -77,7 +80,7 @@ export function VerificationForm({ verification }: VerificationFormProps): React
   return (
     <>
       {renderStep()}
-      <DiscardGuard hasChanges={fieldProps.value !== ''} />
+      <DiscardGuard hasChanges={bvn === null && fieldProps.value !== ''} />
     </>
   );
 }

@@ -13,7 +13,7 @@ export function CardDetailScreen({ route, navigation }: ScreenProps<'CardDetail'
   function renderCard({ cards, cardFeeKobo }: CardList): ReactNode {
     const card = cards.find(({ id }) => id === route.params.cardId);
     if (card) {
-      return <CardControls card={card} feeKobo={cardFeeKobo} />;
+      return <CardControls key={card.id} card={card} feeKobo={cardFeeKobo} />;
     }
     return query.isFetching ? (
       <CardSkeleton />
