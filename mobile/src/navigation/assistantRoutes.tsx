@@ -14,11 +14,7 @@ export const assistantRoutes: AreaRoutes = {
   signedIn: (
     <>
       <Stack.Screen name="AssistantHub" component={AssistantHubScreen} />
-      <Stack.Screen
-        name="Reminder"
-        component={ReminderScreen}
-        getId={({ params }) => params.itemId}
-      />
+      <Stack.Screen name="Reminder" component={ReminderScreen} />
     </>
   ),
   Effects: AssistantEffects,

@@ -46,6 +46,7 @@ export function MessageComposer({ conversation }: MessageComposerProps): ReactNo
           // An English dictionary would rewrite Hausa, Igbo, Yoruba and Pidgin words.
           autoCorrect={false}
           multiline
+          scrollEnabled
           returnKeyType="send"
           submitBehavior="submit"
           onSubmitEditing={sendMessage}
