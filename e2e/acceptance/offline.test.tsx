@@ -1,8 +1,8 @@
 import { createUserWithCard } from '@aljihu/dev/harness/builders/cards';
 import { sendTransfer } from '@aljihu/dev/harness/builders/payments';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { pressControl } from '../support/activitySteps';
 import { backend } from '../support/backend';
+import { pressControl } from '../support/paymentSteps';
 import { renderSignedInApp } from '../support/renderApp';
 
 async function openHomeAfterTransfer() {

@@ -1,5 +1,6 @@
 import { DAY_MS, getLagosDay } from '@aljihu/contracts';
 import { createUser } from '@aljihu/dev/harness/builders/access';
+import { fillActivityPage } from '@aljihu/dev/harness/builders/activity';
 import { createUserWithCard } from '@aljihu/dev/harness/builders/cards';
 import {
   buyAirtime,
@@ -14,9 +15,10 @@ import {
   createMeterNumber,
 } from '@aljihu/dev/sandbox/testData';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { openActivity, pressControl } from '../support/activitySteps';
+import { openActivity } from '../support/activitySteps';
 import { backend } from '../support/backend';
 import { createEmulatorPlatform } from '../support/createEmulatorPlatform';
+import { pressControl } from '../support/paymentSteps';
 import { renderSignedInApp } from '../support/renderApp';
 
 describe('Activity', () => {
@@ -118,6 +120,18 @@ describe('Activity', () => {
 
     expect(await screen.findByText('₦0.00')).toBeOnTheScreen();
   });
+});
+
+test('Activity loads further pages until the history ends', async () => {
+  const user = await createUserWithCard(backend);
+  await fillActivityPage(user);
+  const { platform } = await renderSignedInApp(user);
+  await openActivity();
+
+  await pressControl('Show more');
+
+  await waitFor(() => expect(screen.queryByLabelText('Show more')).not.toBeOnTheScreen());
+  expect(platform.firebase.countCalls('listTransactions')).toBe(2);
 });
 
 describe('Receipt', () => {

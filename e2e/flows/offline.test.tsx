@@ -8,9 +8,10 @@ import { createUserWithCard } from '@aljihu/dev/harness/builders/cards';
 import { createPhoneNumber } from '@aljihu/dev/harness/builders/access';
 import { screen } from '@testing-library/react-native';
 import { openSetting, signInWithPhone } from '../support/accessSteps';
-import { openActivity, pressControl, waitUntilCached } from '../support/activitySteps';
+import { openActivity, waitUntilCached } from '../support/activitySteps';
 import { backend } from '../support/backend';
 import { createEmulatorPlatform } from '../support/createEmulatorPlatform';
+import { pressControl } from '../support/paymentSteps';
 import { renderApp, renderSignedInApp } from '../support/renderApp';
 
 async function signUpNewUser() {

@@ -1,10 +1,7 @@
 import { CACHE_STORAGE_KEY } from '@aljihu/mobile/src/queries/persistedCache';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { pressControl } from './paymentSteps';
 import type { RenderedApp } from './renderApp';
-
-export async function pressControl(label: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByLabelText(label));
-}
 
 /** Opens the Activity tab of a user with payments, and waits for the server's first page. */
 export async function openActivity(): Promise<void> {

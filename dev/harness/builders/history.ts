@@ -11,13 +11,14 @@ const TRANSACTIONS_PER_BATCH = 150;
 
 /**
  * Gives user transactionCount transfers: one real, and copies of it one hour apart, which are
- * written directly. Copy N (from 1, the newest) pays createAccountNumber('succeeds', N), and has its
- * own recipient and points entry, so that every per-user list grows.
+ * written directly. Copy N (from 1, the newest) pays createAccountNumber('succeeds', N). With
+ * writesRelatedRecords it has its own recipient and points entry, so that every per-user list grows.
  */
 export async function writeHistory(
   database: Database,
   user: TestUser,
   transactionCount: number,
+  { writesRelatedRecords = true } = {},
 ): Promise<void> {
   const { userId } = user;
   const { id: modelId, target: modelTarget } = await sendTransfer(user);
@@ -47,22 +48,24 @@ export async function writeHistory(
       ...copy,
       searchTokens: buildTransactionSearchTokens(copy),
     });
-    batch.create(database.recipients.doc(getRecipientId(target)), {
-      ...recipient,
-      id: getRecipientId(target),
-      accountNumber: target,
-      lastPaidAt: createdAt,
-    });
-    batch.create(database.pointsEntries.doc(id), {
-      id,
-      userId,
-      createdAt,
-      source: 'cashback',
-      points: 0,
-      transactionId: id,
-      transactionType: 'transfer',
-      inviteeId: null,
-    });
+    if (writesRelatedRecords) {
+      batch.create(database.recipients.doc(getRecipientId(target)), {
+        ...recipient,
+        id: getRecipientId(target),
+        accountNumber: target,
+        lastPaidAt: createdAt,
+      });
+      batch.create(database.pointsEntries.doc(id), {
+        id,
+        userId,
+        createdAt,
+        source: 'cashback',
+        points: 0,
+        transactionId: id,
+        transactionType: 'transfer',
+        inviteeId: null,
+      });
+    }
     if (serial % TRANSACTIONS_PER_BATCH === 0) {
       await batch.commit();
       batch = database.firestore.batch();

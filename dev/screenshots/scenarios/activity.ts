@@ -1,5 +1,6 @@
 import type { Transaction } from '@aljihu/contracts';
 import { createUser, type TestUser } from '../../harness/builders/access';
+import { fillActivityPage } from '../../harness/builders/activity';
 import { createUserWithCard } from '../../harness/builders/cards';
 import {
   buildCableRequest,
@@ -83,6 +84,20 @@ export const scenarios: Scenario[] = [
       await page.getByText('Money out').waitFor();
       await phone.evaluate((platform) => platform.network.setOnline(false));
       await captureScreen('offline');
+    },
+  },
+  {
+    name: 'second-page',
+    async run(context) {
+      const { page, backend, openApp, captureScreen } = context;
+      const user = await createUserWithCard(backend);
+      await fillActivityPage(user);
+      await openApp({ user });
+      await openActivityTab(context);
+      await page.getByText('Money out').hover();
+      await page.mouse.wheel(0, 2000);
+      await page.getByRole('button', { name: /^Card fee/ }).waitFor();
+      await captureScreen('second-page');
     },
   },
   {

@@ -11,7 +11,7 @@ import { expect, test } from 'vitest';
 /** The card fee is one of the user's transactionCount Transactions. */
 async function createUserWithHistory(backend, transactionCount) {
   const user = await createUserWithCard(backend);
-  await writeHistory(backend.database, user, transactionCount - 1);
+  await writeHistory(backend.database, user, transactionCount - 1, { writesRelatedRecords: false });
   return { ...user, oldestAccountNumber: createAccountNumber('succeeds', transactionCount - 2) };
 }
 

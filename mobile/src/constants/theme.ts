@@ -126,7 +126,7 @@ export const DISABLED_OPACITY = 0.45;
 export const TONE_BORDER_ALPHA = '33';
 
 /** Each weight is its own file, because Android does not apply fontWeight to a bundled font. */
-export const fonts = {
+const fonts = {
   regular: 'Inter-Regular',
   semiBold: 'Inter-SemiBold',
   extraBold: 'Inter-ExtraBold',

@@ -14,12 +14,6 @@ function ActivityEffects(): null {
 
 export const activityRoutes: AreaRoutes = {
   tabs: { Activity: ActivityScreen },
-  signedIn: (
-    <Stack.Screen
-      name="Receipt"
-      component={ReceiptScreen}
-      getId={({ params }) => params.transactionId}
-    />
-  ),
+  signedIn: <Stack.Screen name="Receipt" component={ReceiptScreen} />,
   Effects: ActivityEffects,
 };

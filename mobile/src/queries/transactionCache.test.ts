@@ -107,3 +107,14 @@ test("a pending card fee's outcome invalidates the list of cards", () => {
 
   expect(queryClient.getQueryState(['cards']).isInvalidated).toBe(true);
 });
+
+test('a refund that arrives without balances invalidates Home', () => {
+  const { queryClient } = createCacheFixture();
+  const refund = { destination: 'rail', status: 'completed' };
+
+  storeTransaction(queryClient, {
+    transaction: { ...pending, status: 'reversed', refund, version: 3 },
+  });
+
+  expect(queryClient.getQueryState(homeQueryKey).isInvalidated).toBe(true);
+});

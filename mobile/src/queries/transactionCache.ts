@@ -110,13 +110,16 @@ function isCurrentInActivity(queryClient: QueryClient, { id, version }: Transact
 function refreshOutdatedQueries(
   queryClient: QueryClient,
   before: Transaction | undefined,
-  after: Transaction,
+  { transaction: after, balances }: TransactionUpdate,
 ): void {
   if (after.type === 'card_fee' && before?.status === 'pending' && after.status !== 'pending') {
     // The fee's outcome decides whether its card is added, and many queries list cards.
     void queryClient.invalidateQueries();
-  } else if (queryClient.isFetching({ queryKey: homeQueryKey }) > 0) {
-    // A request that started before this change would restore the old balance, so it restarts.
+  } else if (
+    (after.refund && !balances) ||
+    queryClient.isFetching({ queryKey: homeQueryKey }) > 0
+  ) {
+    // Home lacks the refund's balance, or its request in flight would restore the old balance.
     void queryClient.invalidateQueries({ queryKey: homeQueryKey });
   }
 }
@@ -154,7 +157,7 @@ export function storeTransaction(queryClient: QueryClient, update: TransactionUp
     updateActivityLists(queryClient, transaction);
   }
   if (cachedTransaction?.version !== transaction.version) {
-    refreshOutdatedQueries(queryClient, cachedTransaction, transaction);
+    refreshOutdatedQueries(queryClient, cachedTransaction, update);
   }
   return transaction;
 }

@@ -47,8 +47,8 @@ export const TransactionRow = memo(function TransactionRow({
     >
       <IconCircle {...TYPE_APPEARANCE[type]} />
       <View style={styles.fill}>
-        <Row gap="sm" style={styles.line}>
-          <Text variant="bodyStrong" numberOfLines={1} style={styles.title}>
+        <Row gap="sm" align="flex-start" style={styles.line}>
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
           <Text

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { DISABLED_OPACITY, radii, sizes, spacing, type ColorName } from '../../constants/theme';
+import { StyleSheet } from 'react-native';
+import { DISABLED_OPACITY, radii, sizes, type ColorName } from '../../constants/theme';
 import { Icon, type IconName } from './Icon';
 import { SpringPressable } from './SpringPressable';
-import { Text } from './Text';
 import { useIsDisabled, type DisablingProps } from './useIsDisabled';
 import { useTheme } from './useTheme';
 
@@ -13,8 +12,6 @@ interface IconButtonProps extends DisablingProps {
   onPress: () => unknown;
   color?: ColorName;
   fill?: ColorName;
-  /** Shown in a corner badge when above zero. label must state it too. */
-  count?: number;
 }
 
 export function IconButton({
@@ -23,7 +20,6 @@ export function IconButton({
   onPress,
   color,
   fill,
-  count = 0,
   ...disablingProps
 }: IconButtonProps): ReactNode {
   const { colors } = useTheme();
@@ -40,13 +36,6 @@ export function IconButton({
       ]}
     >
       <Icon name={icon} color={color} size={sizes.iconLarge} />
-      {count > 0 && (
-        <View style={[styles.count, { backgroundColor: colors.green }]}>
-          <Text variant="badge" color="navy" align="center" allowFontScaling={false}>
-            {count}
-          </Text>
-        </View>
-      )}
     </SpringPressable>
   );
 }
@@ -60,12 +49,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
   },
   disabled: { opacity: DISABLED_OPACITY },
-  count: {
-    position: 'absolute',
-    top: spacing.xs,
-    right: spacing.xs,
-    minWidth: sizes.iconSmall,
-    paddingHorizontal: spacing.xs,
-    borderRadius: radii.round,
-  },
 });

@@ -12,8 +12,8 @@ interface ScreenProps {
   /** Without a title the screen has no header. */
   title?: string;
   headerRight?: ReactNode;
-  /** Replaces the back button's action. null hides the button. */
-  onBack?: (() => void) | null;
+  /** Replaces the back button's action. */
+  onBack?: () => void;
   /** Stays above the keyboard and the home bar. It holds the primary button. */
   footer?: ReactNode;
   onRefresh?: RefreshHandler;

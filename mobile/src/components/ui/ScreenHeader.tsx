@@ -10,14 +10,14 @@ import { Text } from './Text';
 interface ScreenHeaderProps {
   title: string;
   isTab: boolean;
-  onBack?: (() => void) | null;
+  onBack?: () => void;
   children?: ReactNode;
 }
 
 export function ScreenHeader({ title, isTab, onBack, children }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasBackButton = onBack === undefined ? !isTab && navigation.canGoBack() : onBack !== null;
+  const hasBackButton = onBack !== undefined || (!isTab && navigation.canGoBack());
   return (
     <Row gap="xs" style={[styles.header, hasBackButton && styles.withBackButton]}>
       {hasBackButton && (

@@ -6,7 +6,7 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, useEffect, useRef, type ReactNode } from 'react';
+import { createContext, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -52,6 +52,15 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
 function SheetHandle(): ReactNode {
   const { colors } = useTheme();
   return <View style={[styles.handle, { backgroundColor: colors.divider }]} />;
+}
+
+/** Keeps VoiceOver inside the sheet. */
+function SheetContainer({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
+  );
 }
 
 /** A modal bottom sheet, as tall as its content. Content taller than the screen scrolls. */
@@ -102,6 +111,7 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactNo
       stackBehavior="push"
       topInset={insets.top + spacing.xxl}
       keyboardBlurBehavior="restore"
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
@@ -132,6 +142,7 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactNo
 }
 
 const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
   background: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

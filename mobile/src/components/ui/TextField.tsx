@@ -57,6 +57,8 @@ export function TextField({
           accessibilityHint={error ?? hint ?? undefined}
           keyboardAppearance={colorScheme}
           maxFontSizeMultiplier={2}
+          // iOS does not move a multiline field above the keyboard if the field itself scrolls.
+          scrollEnabled={false}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}
           onFocus={(event) => {

@@ -30,6 +30,7 @@ export function ActivityScreen(): ReactNode {
       <Column gap="xs" style={styles.controls}>
         <SearchField
           label={t('activity.list.search')}
+          placeholder={t('activity.list.searchPlaceholder')}
           value={typedText}
           maxLength={MAX_SEARCH_TEXT_LENGTH}
           error={hasCardNumber ? t('common.reasons.contains_card_number') : null}

@@ -17,8 +17,10 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactNode {
   const query = useTransaction(route.params.transactionId);
   const shareVariant = query.data?.status === 'success' ? 'primary' : 'secondary';
 
+  // A link can change transactionId in place, and the key then resets the scroll offset and sheet.
   return (
     <Screen
+      key={route.params.transactionId}
       title={t('activity.receipt.title')}
       onRefresh={query.refetch}
       footer={query.data && <ShareReceiptButton transaction={query.data} variant={shareVariant} />}
