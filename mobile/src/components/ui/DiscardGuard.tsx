@@ -1,13 +1,12 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useNavigation, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useInterceptBack } from '../../hooks/useInterceptBack';
 import { ConfirmSheet } from './ConfirmSheet';
 
 interface DiscardGuardProps {
   hasChanges: boolean;
 }
-
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 /** Asks before Back discards typed text. Other navigation, such as replace and popTo, proceeds. */
 export function DiscardGuard({ hasChanges }: DiscardGuardProps): ReactNode {
@@ -15,13 +14,7 @@ export function DiscardGuard({ hasChanges }: DiscardGuardProps): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasChanges, ({ data: { action } }) => {
-    if (BACK_ACTION_TYPES.includes(action.type)) {
-      setBlockedAction(action);
-    } else {
-      navigation.dispatch(action);
-    }
-  });
+  useInterceptBack(hasChanges, setBlockedAction);
 
   function handleDiscard(): void {
     setBlockedAction(null);
