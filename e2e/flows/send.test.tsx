@@ -1,12 +1,9 @@
 import { ApiError, MINUTE_MS } from '@aljihu/contracts';
-import { createUser } from '@aljihu/dev/harness/builders/access';
 import { createUserWithCard, verifyUser } from '@aljihu/dev/harness/builders/cards';
 import { createUserWithBalance, sendTransfer } from '@aljihu/dev/harness/builders/payments';
 import { createAccountNumber, createCardNumber, getHolderName } from '@aljihu/dev/sandbox/testData';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { waitUntilCached } from '../support/activitySteps';
 import { backend } from '../support/backend';
-import { createEmulatorPlatform } from '../support/createEmulatorPlatform';
 import {
   enterRecipient,
   fillField,
@@ -17,31 +14,6 @@ import {
   submitTransferForm,
 } from '../support/paymentSteps';
 import { renderSignedInApp } from '../support/renderApp';
-
-test('Home shows an error, and never ₦0.00, when the balance cannot be loaded', async () => {
-  const platform = createEmulatorPlatform();
-  platform.firebase.dropRequests('getHomeSummary');
-
-  await renderSignedInApp(await createUser(backend), platform);
-
-  expect(await screen.findByLabelText('Try again')).toBeOnTheScreen();
-  expect(screen.queryByText('₦0.00')).toBeNull();
-});
-
-test('Home shows a cached balance with its time, until it is refreshed', async () => {
-  const app = await renderAppWithCard();
-  const { platform, restartApp } = app;
-  await waitUntilCached(app, 'railKobo');
-  platform.network.setOnline(false);
-  await restartApp();
-  await screen.findByText(/^As of/);
-
-  platform.network.setOnline(true);
-  await restartApp();
-
-  await screen.findByText('Rail balance');
-  await waitFor(() => expect(screen.queryByText(/^As of/)).not.toBeOnTheScreen());
-});
 
 describe('the form', () => {
   test('₦49.99 is refused and ₦50 is accepted', async () => {

@@ -1,6 +1,8 @@
 import { readLatestCode } from '@aljihu/dev/harness/builders/access';
+import { createAgent, findCase } from '@aljihu/dev/harness/builders/support';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { backend } from './backend';
+import type { EmulatorPlatform } from './createEmulatorPlatform';
 
 export async function submitPhoneNumber(text: string): Promise<void> {
   fireEvent.press(await screen.findByLabelText('Continue with phone number'));
@@ -26,4 +28,16 @@ export async function signInWithPhone(phoneNumber: string): Promise<void> {
 export async function openSetting(label: string | RegExp): Promise<void> {
   fireEvent.press(await screen.findByLabelText('Settings'));
   fireEvent.press(await screen.findByLabelText(label));
+}
+
+export function returnToForeground({ lifecycle }: EmulatorPlatform): void {
+  lifecycle.setState('background');
+  lifecycle.setState('active');
+}
+
+/** Approves, as a support agent, the escalated device of the account with phoneNumber. */
+export async function approveEscalation(phoneNumber: string): Promise<void> {
+  const agent = await createAgent(backend);
+  const { id: caseId } = await findCase(agent, phoneNumber);
+  await agent.client.resolveDeviceCase({ caseId, decision: 'approve', note: 'Checked by call' });
 }

@@ -17,6 +17,8 @@ export function useHomeSummary({ isCacheOnly = false } = {}): UseQueryResult<Loa
       loadedAt: Date.now(),
     }),
     enabled: !isCacheOnly,
+    // A push that arrives in the background refreshes nothing, and can report a changed balance.
+    refetchOnWindowFocus: 'always',
   });
 }
 

@@ -7,6 +7,7 @@ import { QuickGrid } from '../../components/home/QuickGrid';
 import { UnansweredAttempts } from '../../components/payments/UnansweredAttempts';
 import { IconButton, QueryState, Screen, Skeleton } from '../../components/ui';
 import { radii } from '../../constants/theme';
+import { useRefocusEffect } from '../../hooks/useRefocusEffect';
 import { useAppNavigation } from '../../navigation/routes';
 import { useHomeSummary } from '../../queries/home';
 import { useIsOnline } from '../../store/deviceStatusStore';
@@ -27,6 +28,7 @@ export function HomeScreen(): ReactNode {
   const [mountedAt] = useState(Date.now);
   const home = homeQuery.data;
   const name = home?.profile.name;
+  useRefocusEffect(() => homeQuery.isStale && homeQuery.refetch({ cancelRefetch: false }));
 
   function isCurrent(loadedAt: number): boolean {
     return isOnline && loadedAt >= Math.max(mountedAt, homeQuery.errorUpdatedAt);
