@@ -1,9 +1,12 @@
-import { addCard } from '@aljihu/dev/harness/builders/cards';
+import { createDraft } from '@aljihu/dev/harness/builders/assistant';
+import { addCard, createUserWithCard } from '@aljihu/dev/harness/builders/cards';
 import { createAccountNumber, createCardNumber } from '@aljihu/dev/sandbox/testData';
 import { screen, waitFor } from '@testing-library/react-native';
 import { waitUntilCached } from '../support/activitySteps';
+import { openHub } from '../support/assistantSteps';
 import { backend } from '../support/backend';
 import { PAY_BUTTON, pressControl, renderTransferReview } from '../support/paymentSteps';
+import { renderSignedInApp } from '../support/renderApp';
 
 const CHECKING_TEXT = "Checking your payment. Don't pay again";
 
@@ -153,5 +156,24 @@ describe('a card charge', () => {
 
     await screen.findByText('Successful');
     expect(await listTransfers()).toHaveLength(1);
+  });
+
+  test("after a decline, paying with another card completes the assistant's draft", async () => {
+    const cardNumber = createCardNumber('declinedAfterFee');
+    const user = await createUserWithCard(backend, { cardNumber });
+    const draft = await createDraft(user);
+    await addCard(backend, user, { cardNumber: createCardNumber('succeeds', { brand: 'visa' }) });
+    await renderSignedInApp(user);
+    await openHub();
+    await pressControl('Needs you');
+    await pressControl('Confirm');
+    await pressControl(PAY_BUTTON);
+
+    await pressControl(/^Visa/);
+    await pressControl(PAY_BUTTON);
+
+    await screen.findByText('Successful');
+    const { items } = await user.client.listAssistantItems({});
+    expect(items).toMatchObject([{ id: draft.id, kind: 'action_done' }]);
   });
 });

@@ -21,7 +21,9 @@ export function ResultActions({ transaction }: ResultActionsProps): ReactNode {
   const repeatRequest = getRepeatRequest(transaction);
 
   function openReview(request: PaymentRequest): void {
-    navigation.replace('Review', { request });
+    // A retry completes the assistant's draft, which would otherwise offer the payment again.
+    const draftId = status === 'success' ? null : transaction.draftId;
+    navigation.replace('Review', { request: { ...request, draftId } });
   }
 
   if (challengeUrl !== null) {
