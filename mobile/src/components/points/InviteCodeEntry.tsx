@@ -3,11 +3,28 @@ import { useTranslation } from 'react-i18next';
 import { useInviteCodeForm } from '../access/useInviteCodeForm';
 import { Button, Sheet, TextField, useToast } from '../ui';
 
+// A sheet receives new props one commit late, so text held outside it would lag behind the keyboard.
+function InviteCodeForm({ onAccepted }: { onAccepted: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { fieldProps, isPending, submitInviteCode } = useInviteCodeForm();
+
+  return (
+    <>
+      <TextField {...fieldProps} />
+      <Button
+        label={t('common.save')}
+        isLoading={isPending}
+        requiresNetwork
+        onPress={() => submitInviteCode(onAccepted)}
+      />
+    </>
+  );
+}
+
 /** For a user who skipped the code at first run, and has not paid yet. */
 export function InviteCodeEntry(): ReactNode {
   const { t } = useTranslation();
   const { showSuccess } = useToast();
-  const { fieldProps, isPending, submitInviteCode } = useInviteCodeForm();
   const [state, setState] = useState<'closed' | 'open' | 'accepted'>('closed');
 
   function handleAccepted(): void {
@@ -30,13 +47,7 @@ export function InviteCodeEntry(): ReactNode {
         title={t('payments.invite.enter')}
         onClose={() => setState('closed')}
       >
-        <TextField {...fieldProps} />
-        <Button
-          label={t('common.save')}
-          isLoading={isPending}
-          requiresNetwork
-          onPress={() => submitInviteCode(handleAccepted)}
-        />
+        <InviteCodeForm onAccepted={handleAccepted} />
       </Sheet>
     </>
   );
