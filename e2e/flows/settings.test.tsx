@@ -1,5 +1,6 @@
 import {
   createApprovedDevice,
+  createEscalatedDevice,
   createPendingDevice,
   createUser,
   pollApproval,
@@ -10,9 +11,14 @@ import { themes } from '@aljihu/mobile/src/constants/theme';
 import { CACHE_STORAGE_KEY } from '@aljihu/mobile/src/queries/persistedCache';
 import { DEVICE_KEY_STORAGE_KEY } from '@aljihu/mobile/src/services/deviceKey';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { openSetting, signInWithPhone } from '../support/accessSteps';
+import {
+  approveEscalation,
+  openSetting,
+  returnToForeground,
+  signInWithPhone,
+} from '../support/accessSteps';
 import { backend } from '../support/backend';
-import { renderApp, renderSignedInApp, type RenderedApp } from '../support/renderApp';
+import { renderApp, renderSignedInApp } from '../support/renderApp';
 
 async function renderNewAccount(options?: UserOptions) {
   const user = await createUser(backend, options);
@@ -21,11 +27,6 @@ async function renderNewAccount(options?: UserOptions) {
 
 async function fetchProfile({ client }: TestUser) {
   return (await client.getProfile({})).profile;
-}
-
-function returnToForeground({ lifecycle }: RenderedApp['platform']) {
-  lifecycle.setState('background');
-  lifecycle.setState('active');
 }
 
 describe('preferences', () => {
@@ -104,12 +105,14 @@ describe('preferences', () => {
 });
 
 describe('an approval request', () => {
+  const SUPPORT_APPROVAL_WARNING = /^Support approved this request. Unless you reject it before \d/;
+
   async function receiveRequest() {
     const { user, platform } = await renderNewAccount();
     const device = await createPendingDevice(backend, user, { deviceName: 'Itel A70' });
     platform.notifications.receiveNotification({ title: '', body: '', url: 'aljihu://devices' });
     await screen.findByText('Itel A70 wants to use your account.');
-    return { platform, device };
+    return { user, platform, device };
   }
 
   test('is rejected with no prompt', async () => {
@@ -151,6 +154,30 @@ describe('an approval request', () => {
     fireEvent.press(await screen.findByLabelText('Approve'));
 
     expect(await screen.findByLabelText('Remove Itel A70')).toBeOnTheScreen();
+  });
+
+  test('that was dismissed shows again when support approves it', async () => {
+    const { user, platform, device } = await receiveRequest();
+    fireEvent.press(screen.getByLabelText('Close'));
+    await device.client.escalateDeviceApproval({ deviceId: device.deviceId, reason: 'New SIM' });
+
+    await approveEscalation(user.phoneNumber);
+    returnToForeground(platform);
+
+    expect(await screen.findByText(SUPPORT_APPROVAL_WARNING)).toBeOnTheScreen();
+  });
+
+  test('that support approved can be rejected during the wait', async () => {
+    const user = await createUser(backend);
+    const device = await createEscalatedDevice(backend, user);
+    await approveEscalation(user.phoneNumber);
+    await renderSignedInApp(user);
+    await screen.findByText(SUPPORT_APPROVAL_WARNING);
+
+    fireEvent.press(screen.getByLabelText('Reject'));
+
+    await screen.findByText(/^Rejected/);
+    expect(await pollApproval(device)).toEqual({ status: 'rejected' });
   });
 });
 

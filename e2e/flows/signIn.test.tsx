@@ -1,9 +1,19 @@
-import { formatPhoneNumber } from '@aljihu/contracts';
+import {
+  ApiError,
+  CODE_RESEND_INTERVAL_SECONDS,
+  formatPhoneNumber,
+  SECOND_MS,
+} from '@aljihu/contracts';
 import { createPhoneNumber, createUser, type TestUser } from '@aljihu/dev/harness/builders/access';
-import { createAgent, findCase } from '@aljihu/dev/harness/builders/support';
 import { DEVICE_KEY_STORAGE_KEY } from '@aljihu/mobile/src/services/deviceKey';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { enterCode, signInWithPhone, submitPhoneNumber, waitForCode } from '../support/accessSteps';
+import {
+  approveEscalation,
+  enterCode,
+  signInWithPhone,
+  submitPhoneNumber,
+  waitForCode,
+} from '../support/accessSteps';
 import { backend } from '../support/backend';
 import { createEmulatorPlatform } from '../support/createEmulatorPlatform';
 import { renderApp } from '../support/renderApp';
@@ -80,6 +90,39 @@ describe('phone sign-in', () => {
   });
 });
 
+describe('resending the code', () => {
+  afterEach(() => jest.spyOn(Date, 'now').mockRestore());
+
+  /** Only the phone's clock can skip the countdown, so createReply answers for the server. */
+  async function resendCode(createReply: () => object) {
+    const { platform } = await renderApp();
+    const phoneNumber = createPhoneNumber();
+    await submitPhoneNumber(phoneNumber);
+    await screen.findByText(/^Get a new code in 2\d seconds/);
+    platform.firebase.interceptCalls('requestSignInCode', createReply);
+    const countdownEndsAt = Date.now() + CODE_RESEND_INTERVAL_SECONDS * SECOND_MS;
+    jest.spyOn(Date, 'now').mockReturnValue(countdownEndsAt);
+    fireEvent.press(await screen.findByLabelText('Send a new code'));
+    return { platform, phoneNumber };
+  }
+
+  test('requests an SMS to the same number, and restarts the countdown', async () => {
+    const { platform, phoneNumber } = await resendCode(() => ({}));
+
+    expect(await screen.findByText('Get a new code in 30 seconds')).toBeOnTheScreen();
+    const expectedCall = { operation: 'requestSignInCode', input: { phone: phoneNumber } };
+    expect(platform.firebase.calls).toMatchObject([expectedCall, expectedCall]);
+  });
+
+  test('a refusal says how long to wait', async () => {
+    await resendCode(() => {
+      throw new ApiError('rate_limited', 'smsPerHour is exceeded', { retryAfterSeconds: 600 });
+    });
+
+    expect(await screen.findByText('Too many tries. Try again in 10 minutes.')).toBeOnTheScreen();
+  });
+});
+
 describe('the first run', () => {
   async function submitInviteCode(text: string) {
     const app = await renderApp();
@@ -137,6 +180,17 @@ describe('a new device', () => {
     expect(await screen.findByText('This request was rejected')).toBeOnTheScreen();
   });
 
+  test('starts again from the phone number when its request has expired', async () => {
+    const { platform } = await renderPendingDevice();
+    // The emulator runs on the system clock, so its reply after 30 minutes is supplied here.
+    platform.firebase.interceptCalls('getApprovalStatus', () => ({ status: 'expired' }));
+    await screen.findByText('This request has expired');
+
+    fireEvent.press(screen.getByLabelText('Start again'));
+
+    expect(await screen.findByLabelText('Phone number')).toBeOnTheScreen();
+  });
+
   test('shows the 24-hour wait after support approves its escalation', async () => {
     const { user, restartApp } = await renderPendingDevice();
     fireEvent.press(screen.getByLabelText('Ask support'));
@@ -144,9 +198,7 @@ describe('a new device', () => {
     fireEvent.press(screen.getByLabelText('Send to support'));
     await screen.findByText('Support has your request');
 
-    const agent = await createAgent(backend);
-    const { id: caseId } = await findCase(agent, user.phoneNumber);
-    await agent.client.resolveDeviceCase({ caseId, decision: 'approve', note: 'Checked by call' });
+    await approveEscalation(user.phoneNumber);
     await restartApp();
 
     expect(await screen.findByText('24-hour wait')).toBeOnTheScreen();
