@@ -7,5 +7,6 @@ export function getCollection<Document extends DocumentData>(
   firestore: Firestore,
   name: string,
 ): Collection<Document> {
-  return firestore.collection(name) as Collection<Document>;
+  const collection = firestore.collection(name) as Collection<Document>;
+  return collection;
 }
