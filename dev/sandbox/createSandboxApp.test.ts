@@ -89,6 +89,14 @@ test.each([
   expect(await fixture.sandbox.listCharges()).toMatchObject([{ status }]);
 });
 
+test('a finished challenge returns to the app', async () => {
+  const { challengeUrl } = await sendChallengedCharge(await createSandboxFixture());
+
+  const page = await fetchPage(challengeUrl, { result: 'approved' });
+
+  expect(page).toContain('href="aljihu://card-challenge"');
+});
+
 describe('issued card', () => {
   test('the PIN endpoint allows cross-origin requests', async () => {
     const { url } = await createSandboxFixture();

@@ -4,10 +4,10 @@ import type {
   MoneyRequest,
   PartnerEvent,
 } from '@aljihu/functions/src/partner/PaymentsPartner';
-import type { WirePower } from '@aljihu/functions/src/partner/wire/moneySchemas';
+import type { WireMoneyRequest, WirePower } from '@aljihu/functions/src/partner/wire/moneySchemas';
 
 /** A money operation as the sandbox recorded it. A wrong_amount fault changes amountKobo. */
-export type SandboxOperation = MoneyRequest & {
+export type SandboxOperation = WireMoneyRequest & {
   status: MoneyOperation['status'];
   requestedAmountKobo: number;
   currency: string;

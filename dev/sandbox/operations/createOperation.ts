@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@aljihu/contracts';
-import type { MoneyRequest } from '@aljihu/functions/src/partner/PaymentsPartner';
+import type { WireMoneyRequest } from '@aljihu/functions/src/partner/wire/moneySchemas';
 import { OUTCOME_EFFECTS, takeFault } from '../faults';
 import { createRandomDigits } from '../identifiers';
 import { scheduleJob } from '../jobs';
@@ -53,7 +53,7 @@ function applyTransition(
   }
 }
 
-export function createOperation(state: SandboxState, request: MoneyRequest): SandboxOperation {
+export function createOperation(state: SandboxState, request: WireMoneyRequest): SandboxOperation {
   assertRequestAccepted(state, request);
   const targets = getTargets(state, request);
   const fault = takeFault(state, {

@@ -15,8 +15,8 @@ function getFinalTitle({ status, failureReason }: SandboxOperation): string {
 function renderChallenge(state: SandboxState, reference: string): Markup {
   const charge = requireCharge(state, reference);
   if (charge.challengeUrl === null) {
-    const description = 'Close this page to return to the app.';
-    return renderFinalPage({ title: getFinalTitle(charge), description }, null);
+    const description = 'The app shows where your money is.';
+    return renderFinalPage({ title: getFinalTitle(charge), description }, charge.returnUrl);
   }
   const card = state.fundingCards.get(charge.cardToken)?.card;
   return renderPage({

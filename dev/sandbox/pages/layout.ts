@@ -54,13 +54,12 @@ export function renderToolPage(page: Page): Markup {
  * The last page of a hosted flow. It redirects to returnUrl, except in a frame, where it messages
  * the parent: the browser preview cannot observe a redirect to the app's scheme.
  */
-export function renderFinalPage(page: Page, returnUrl: string | null): Markup {
-  const link = html`<a id="return" class="button" href="${returnUrl}">Return to the app</a>`;
-  const content = html`${returnUrl !== null && link}
+export function renderFinalPage(page: Page, returnUrl: string): Markup {
+  const content = html`<a id="return" class="button" href="${returnUrl}">Return to the app</a>
     <script>
-      const url = document.getElementById('return')?.href ?? null;
+      const url = document.getElementById('return').href;
       if (parent !== window) parent.postMessage({ type: 'hosted-page-redirect', url }, '*');
-      else if (url !== null) location.replace(url);
+      else location.replace(url);
     </script>`;
   return renderPage({ ...page, content });
 }

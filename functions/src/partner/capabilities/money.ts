@@ -1,3 +1,6 @@
+/** An adapter makes a finished 3-D Secure page redirect here, which closes the phone's browser. */
+export const CHALLENGE_RETURN_URL = 'aljihu://card-challenge';
+
 interface BaseRequest {
   /** From createReference, stored by the caller before the first send. */
   reference: string;

@@ -1,15 +1,17 @@
 import { randomBytes } from 'node:crypto';
+import { CHALLENGE_RETURN_URL } from '../capabilities/money';
 import { PartnerUnavailableError } from '../PartnerUnavailableError';
 import type {
   MoneyCapability,
   MoneyKind,
   MoneyOperation,
   MoneyQueryResult,
+  MoneyRequest,
   MoneySendResult,
   UnknownResult,
 } from '../PaymentsPartner';
 import type { EndpointRequest } from '../wire/endpoints';
-import type { WireOperation } from '../wire/moneySchemas';
+import type { WireMoneyRequest, WireOperation } from '../wire/moneySchemas';
 import type { RefusalCode } from '../wire/refusals';
 import { callEndpoint, type PartnerConnection } from './callEndpoint';
 import { normalizePowerDelivery } from './normalizePowerDelivery';
@@ -32,7 +34,7 @@ export function createMoneyCapability(connection: PartnerConnection): MoneyCapab
   return {
     createReference: (kind) => `${REFERENCE_PREFIXES[kind]}_${randomBytes(12).toString('hex')}`,
     sendOperation: async (request) =>
-      toSendResult(await callMoneyEndpoint(connection, 'sendOperation', request)),
+      toSendResult(await callMoneyEndpoint(connection, 'sendOperation', toWireRequest(request))),
     getOperation: async ({ kind, reference }) =>
       toQueryResult(await callMoneyEndpoint(connection, 'getOperation', { kind, reference })),
     cancelChallenge: async (reference) =>
@@ -54,6 +56,10 @@ async function callMoneyEndpoint(
     if (!(error instanceof PartnerUnavailableError)) throw error;
     return { status: 'unknown', retryAfterMs: error.retryAfterMs };
   }
+}
+
+function toWireRequest(request: MoneyRequest): WireMoneyRequest {
+  return request.kind === 'charge' ? { ...request, returnUrl: CHALLENGE_RETURN_URL } : request;
 }
 
 function toSendResult(response: MoneyResponse): MoneySendResult {

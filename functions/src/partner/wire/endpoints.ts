@@ -7,7 +7,7 @@ import {
 } from '@aljihu/contracts/schemas';
 import * as z from 'zod';
 import { authorizationSchema, cardFormSchema, cardSchema } from './cardSchemas';
-import { identifierSchema, pageUrlSchema, textSchema } from './fields';
+import { identifierSchema, pageUrlSchema, returnUrlSchema, textSchema } from './fields';
 import { identityCheckSchema, identityRequestSchema } from './identitySchemas';
 import { moneyKindSchema, moneyOperationSchema, moneyRequestSchema } from './moneySchemas';
 import {
@@ -78,7 +78,7 @@ export const partnerEndpoints = {
   },
   createForm: {
     path: '/v1/card-forms/create',
-    request: z.object({ returnUrl: z.url({ protocol: /^(https?|aljihu)$/ }).max(2000) }),
+    request: z.object({ returnUrl: returnUrlSchema }),
     reply: z.object({ formId: idSchema, formUrl: pageUrlSchema, expiresAt: timestampSchema }),
   },
   getForm: { path: '/v1/card-forms/get', request: formQuerySchema, reply: cardFormSchema },

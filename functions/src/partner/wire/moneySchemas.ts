@@ -1,7 +1,13 @@
 import { FAILURE_REASONS } from '@aljihu/contracts';
 import { accountNumberSchema, koboSchema } from '@aljihu/contracts/schemas';
 import * as z from 'zod';
-import { currencySchema, identifierSchema, pageUrlSchema, textSchema } from './fields';
+import {
+  currencySchema,
+  identifierSchema,
+  pageUrlSchema,
+  returnUrlSchema,
+  textSchema,
+} from './fields';
 
 export const moneyKindSchema = z.enum([
   'charge',
@@ -20,7 +26,11 @@ export const failureReasonSchema = z.enum(FAILURE_REASONS).exclude(['hold_releas
 const baseRequestSchema = z.object({ reference: identifierSchema, amountKobo: koboSchema });
 
 export const moneyRequestSchema = z.discriminatedUnion('kind', [
-  baseRequestSchema.extend({ kind: z.literal('charge'), cardToken: identifierSchema }),
+  baseRequestSchema.extend({
+    kind: z.literal('charge'),
+    cardToken: identifierSchema,
+    returnUrl: returnUrlSchema.describe('Where a finished 3-D Secure page redirects.'),
+  }),
   baseRequestSchema.extend({ kind: z.literal('refund'), chargeReference: identifierSchema }),
   baseRequestSchema.extend({
     kind: z.literal('transfer'),
@@ -71,5 +81,6 @@ export const moneyOperationSchema = z.discriminatedUnion('status', [
   baseOperationSchema.extend({ status: z.literal('reversed') }),
 ]);
 
+export type WireMoneyRequest = z.infer<typeof moneyRequestSchema>;
 export type WirePower = z.infer<typeof powerSchema>;
 export type WireOperation = z.infer<typeof moneyOperationSchema>;
