@@ -7,34 +7,40 @@ import {
 } from '@aljihu/contracts';
 import type { DeviceDocument } from '../database/accessCollections';
 import type { Database } from '../database/createDatabase';
+import { loadDocuments } from '../database/loadDocuments';
 import type { Step } from '../database/paymentCollections';
 import type { CaseDocument } from '../database/supportCollections';
 import type { Dependencies } from '../dependencies';
-import { loadFrozenCard } from '../disputes/disputeRecords';
 import { findBlockedStep, isAwaitingAgentDecision } from './caseRules';
-import { loadCaseSubjects, loadOptionalDocument } from './loadCaseSubjects';
+
+/** No document has this id. It stands for a null id, so that one request reads every record. */
+const ABSENT_ID = 'absent';
 
 export async function loadCaseDetail(
   { database, clock }: Dependencies,
   supportCase: CaseDocument,
 ): Promise<CaseDetail> {
-  const [{ transaction, device }, user, rail, card, latestTransactions] = await Promise.all([
-    loadCaseSubjects(database, supportCase),
-    loadOptionalDocument(database.users, supportCase.userId),
-    loadOptionalDocument(database.rails, supportCase.userId),
-    loadFrozenCard(database, supportCase),
+  const [[transaction = null, device, user, rail, card], latestTransactions] = await Promise.all([
+    loadDocuments(
+      database.firestore,
+      database.transactions.doc(supportCase.transactionId ?? ABSENT_ID),
+      database.devices.doc(supportCase.deviceId ?? ABSENT_ID),
+      database.users.doc(supportCase.userId ?? ABSENT_ID),
+      database.rails.doc(supportCase.userId ?? ABSENT_ID),
+      database.cards.doc(supportCase.frozenCardId ?? ABSENT_ID),
+    ),
     loadLatestTransactions(database, supportCase),
   ]);
   const blockedStep = findBlockedStep(supportCase, transaction);
 
   return {
     supportCase,
-    customer: user && { ...user, railKobo: rail?.balanceKobo ?? 0 },
+    customer: user ? { ...user, railKobo: rail?.balanceKobo ?? 0 } : null,
     transaction,
     steps: transaction?.steps.map(toPartnerStep) ?? [],
     blockedStep: blockedStep && toPartnerStep(blockedStep),
-    card,
-    device: device && toCaseDevice(supportCase, device, clock.now()),
+    card: card?.status === 'active' ? card : null,
+    device: device ? toCaseDevice(supportCase, device, clock.now()) : null,
     latestTransactions,
   };
 }
