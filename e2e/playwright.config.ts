@@ -30,7 +30,12 @@ export default defineConfig({
     { name: 'preview', testIgnore: '**/browser/console/**', use: { baseURL: PREVIEW_URL } },
   ],
   webServer: [
-    { ...serverOptions, command: 'npx vite --config dev/console/vite.config.ts', url: CONSOLE_URL },
+    // A bundle loads faster than the development server's separate modules.
+    {
+      ...serverOptions,
+      command: 'npx vite build dev/console && npx vite preview dev/console',
+      url: CONSOLE_URL,
+    },
     {
       ...serverOptions,
       command: `npx expo start dev/preview --localhost --port=${DEV_PORTS.preview}`,

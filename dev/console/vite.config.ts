@@ -3,10 +3,13 @@ import { defineConfig } from 'vite';
 import { createVitePlugins } from '../../console/createVitePlugins.ts';
 import { DEV_PORTS, LOOPBACK_HOST } from '../environment/addresses.ts';
 
+const ADDRESS = { host: LOOPBACK_HOST, port: DEV_PORTS.console, strictPort: true };
+
 export default defineConfig({
   root: import.meta.dirname,
   cacheDir: '../../.cache/console',
   clearScreen: false,
   plugins: createVitePlugins(),
-  server: { host: LOOPBACK_HOST, port: DEV_PORTS.console, strictPort: true },
+  server: ADDRESS,
+  preview: ADDRESS,
 });
