@@ -15,11 +15,7 @@ export const supportRoutes: AreaRoutes = {
   signedIn: (
     <>
       <Stack.Screen name="DisputeForm" component={DisputeFormScreen} />
-      <Stack.Screen
-        name="CaseStatus"
-        component={CaseStatusScreen}
-        getId={({ params }) => params.caseId}
-      />
+      <Stack.Screen name="CaseStatus" component={CaseStatusScreen} />
       <Stack.Screen name="Cases" component={CasesScreen} />
     </>
   ),

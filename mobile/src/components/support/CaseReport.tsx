@@ -2,7 +2,7 @@ import type { DisputeEntry } from '@aljihu/contracts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TransactionRow } from '../activity/TransactionRow';
-import { IconButton, ListGroup, ListRow, Section, useCopyText } from '../ui';
+import { Icon, ListGroup, ListRow, Section, useCopyText } from '../ui';
 
 export function CaseReport({ dispute, transaction }: DisputeEntry): ReactNode {
   const { t } = useTranslation();
@@ -14,15 +14,11 @@ export function CaseReport({ dispute, transaction }: DisputeEntry): ReactNode {
         <TransactionRow transaction={transaction} />
         <ListRow title={t(`support.kinds.${dispute.kind}`)} subtitle={dispute.reason} />
         <ListRow
-          title={dispute.reference}
-          subtitle={t('support.case.reference')}
-          trailing={
-            <IconButton
-              icon="copy-outline"
-              label={t('support.case.copyReference')}
-              onPress={() => copyText(dispute.reference)}
-            />
-          }
+          title={t('support.case.reference')}
+          subtitle={dispute.reference}
+          accessibilityLabel={[t('support.case.copyReference'), dispute.reference].join(', ')}
+          trailing={<Icon name="copy-outline" color="accent" />}
+          onPress={() => copyText(dispute.reference)}
         />
       </ListGroup>
     </Section>
