@@ -1,7 +1,10 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { LANGUAGES } from '@aljihu/contracts';
 import { PERMISSION_TEXTS } from '@aljihu/mobile/config/permissionTexts';
 import { describe, expect, test } from 'vitest';
 import { FONT_CHARACTERS } from '../assets/fontCharacters';
+import { ROOT_DIRECTORY } from '../environment/directories';
 import { readTranslations } from './readTranslations';
 
 const TRANSLATED_LANGUAGES = LANGUAGES.filter((language) => language !== 'en');
@@ -21,6 +24,12 @@ function formatPlaceholders(text = '') {
 
 function containsPhrase(text) {
   return /[a-z]{2,} [a-z]{2,}/.test(text);
+}
+
+function readGlossary() {
+  const markdown = readFileSync(join(ROOT_DIRECTORY, 'docs/glossary.md'), 'utf8');
+  const rows = [...markdown.matchAll(/^\| (.+?) +\| (.+?) +\| (.+?) +\| (.+?) +\|$/gm)];
+  return new Map(rows.map(([, en, ha, ig, yo]) => [en, { ha, ig, yo }]));
 }
 
 describe.each(Object.entries(CATALOGS))('%s texts', (_name, readTexts) => {
@@ -73,4 +82,16 @@ test.each(TRANSLATED_LANGUAGES)('an English sentence has one %s translation', (l
   }
 
   expect([...translationsBySentence].filter(([, { size }]) => size > 1)).toEqual([]);
+});
+
+test.each(TRANSLATED_LANGUAGES)('a label that is a glossary term has its %s form', (language) => {
+  const glossary = readGlossary();
+  expect.hasAssertions();
+
+  for (const readTexts of Object.values(CATALOGS)) {
+    const [englishTexts, texts] = [readTexts('en'), readTexts(language)];
+    for (const key of listKeysWhere(englishTexts, (text) => glossary.has(text))) {
+      expect.soft(texts[key], key).toBe(glossary.get(englishTexts[key])[language]);
+    }
+  }
 });

@@ -25,11 +25,11 @@ export const PERMISSION_TEXTS: Record<Language, Record<PermissionKey, string>> =
       'Aljihu na-eji igwefoto ese foto ihu gị maka nkwado njirimara, na-agụkwa koodu QR ịkwụ ụgwọ.',
     NSContactsUsageDescription: 'Aljihu na-agụ naanị kọntaktị ị họọrọ, iji tinye nọmba ekwentị ya.',
     NSFaceIDUsageDescription:
-      'Aljihu na-eji Face ID akwado ụgwọ ị na-akwụ na mgbanwe ndị ị na-eme n’akaụntụ gị.',
+      "Aljihu na-eji Face ID ekwenye ụgwọ ị na-akwụ na mgbanwe ndị ị na-eme n'akaụntụ gị.",
   },
   yo: {
     NSCameraUsageDescription:
-      'Aljihu ń lo kámẹ́rà láti ya àwòrán ojú rẹ fún ìfìdímúlẹ̀ ìdánimọ̀ àti láti ka kóòdù QR ìsanwó.',
+      'Aljihu ń lo kámẹ́rà láti ya fọ́tò ojú rẹ fún ìfìdímúlẹ̀ ìdánimọ̀ àti láti ka kóòdù QR ìsanwó.',
     NSContactsUsageDescription:
       'Olùbásọ̀rọ̀ tí o bá yàn nìkan ni Aljihu ń kà, láti fi nọ́ńbà fóònù rẹ̀ sí i.',
     NSFaceIDUsageDescription:
