@@ -23,7 +23,6 @@ export interface FakePlatform extends Platform {
   contacts: uiFakes.FakeContacts;
   crashReporter: deviceFakes.FakeCrashReporter;
   firebase: InterceptedFirebaseClient;
-  haptics: uiFakes.FakeHaptics;
   lifecycle: deviceFakes.FakeLifecycle;
   links: uiFakes.FakeLinks;
   liveActivity: notificationFakes.FakeLiveActivity;
@@ -60,7 +59,7 @@ export function createFakePlatform({
     DatePicker: FakeDatePicker,
     device: { name: operatingSystem === 'ios' ? 'iPhone 15' : 'Tecno Spark 20', operatingSystem },
     firebase: interceptFirebaseClient(connectFirebase(secureStorage), network),
-    haptics: uiFakes.createFakeHaptics(),
+    haptics: { playFeedback: () => {} },
     lifecycle: deviceFakes.createFakeLifecycle(),
     links: uiFakes.createFakeLinks(),
     liveActivity: notificationFakes.createFakeLiveActivity(operatingSystem),

@@ -4,8 +4,6 @@ import type {
   Clipboard,
   ContactPickerResult,
   Contacts,
-  HapticFeedback,
-  Haptics,
   Links,
   ScreenCapture,
   Sharing,
@@ -117,13 +115,4 @@ export function createFakeScreenCapture(): FakeScreenCapture {
       };
     },
   };
-}
-
-export interface FakeHaptics extends Haptics {
-  playedFeedback: HapticFeedback[];
-}
-
-export function createFakeHaptics(): FakeHaptics {
-  const playedFeedback: HapticFeedback[] = [];
-  return { playedFeedback, playFeedback: (feedback) => void playedFeedback.push(feedback) };
 }

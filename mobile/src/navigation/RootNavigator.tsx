@@ -7,14 +7,14 @@ import {
 } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { Fragment, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTheme } from '../components/ui';
 import type { Theme } from '../constants/theme';
 import { useNotificationChannels } from '../runtime/useNotificationChannels';
 import { useSession } from '../store/sessionStore';
-import { AREAS } from './areas';
-import { Stack, type SessionPhase, type StackParams } from './routes';
-import { TabNavigator } from './TabNavigator';
+import type { StackParams } from './routes';
+import { SignedInEffects } from './SignedInEffects';
+import { StackNavigator, type SessionPhase } from './StackNavigator';
 import { useDeepLinks } from './useDeepLinks';
 
 function createNavigationTheme({ colors, colorScheme }: Theme): NavigationTheme {
@@ -48,14 +48,8 @@ export function RootNavigator(): ReactNode {
       <StatusBar style={theme.colorScheme === 'dark' ? 'light' : 'dark'} />
       <NavigationContainer ref={navigationRef} theme={navigationTheme} onReady={openPendingLink}>
         <BottomSheetModalProvider>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            {phase === 'signedIn' && <Stack.Screen name="Tabs" component={TabNavigator} />}
-            {AREAS.map((area, index) => (
-              <Fragment key={index}>{area[phase]}</Fragment>
-            ))}
-          </Stack.Navigator>
-          {phase === 'signedIn' &&
-            AREAS.map(({ Effects }, index) => Effects && <Effects key={index} />)}
+          <StackNavigator phase={phase} />
+          {phase === 'signedIn' && <SignedInEffects />}
         </BottomSheetModalProvider>
       </NavigationContainer>
     </QueryClientProvider>

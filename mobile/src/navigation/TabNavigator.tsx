@@ -5,17 +5,21 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Text, useTheme } from '../components/ui';
 import { sizes, spacing } from '../constants/theme';
-import { AREAS } from './areas';
+import { SettingsScreen } from '../screens/access/SettingsScreen';
+import { ActivityScreen } from '../screens/activity/ActivityScreen';
+import { AssistantScreen } from '../screens/assistant/AssistantScreen';
+import { CardsScreen } from '../screens/cards/CardsScreen';
+import { HomeScreen } from '../screens/payments/HomeScreen';
 import type { TabParams } from './routes';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
 const TABS = [
-  { name: 'Home', icon: 'home' },
-  { name: 'Activity', icon: 'receipt' },
-  { name: 'Assistant', icon: 'chatbubble-ellipses' },
-  { name: 'Cards', icon: 'card' },
-  { name: 'Settings', icon: 'settings' },
+  { name: 'Home', icon: 'home', component: HomeScreen },
+  { name: 'Activity', icon: 'receipt', component: ActivityScreen },
+  { name: 'Assistant', icon: 'chatbubble-ellipses', component: AssistantScreen },
+  { name: 'Cards', icon: 'card', component: CardsScreen },
+  { name: 'Settings', icon: 'settings', component: SettingsScreen },
 ] as const;
 
 export function TabNavigator(): ReactNode {
@@ -31,40 +35,37 @@ export function TabNavigator(): ReactNode {
     <Tab.Navigator
       screenOptions={{ headerShown: false, tabBarLabelPosition: 'below-icon', tabBarStyle }}
     >
-      {TABS.map(({ name, icon }) => {
-        const component = AREAS.map((area) => area.tabs?.[name]).find(Boolean);
+      {TABS.map(({ name, icon, component }) => {
         const label = t(`common.tabs.${name}`);
         return (
-          component && (
-            <Tab.Screen
-              key={name}
-              name={name}
-              component={component}
-              options={{
-                title: label,
-                tabBarAccessibilityLabel: label,
-                tabBarIcon: ({ focused }) => (
-                  <Icon
-                    name={focused ? icon : `${icon}-outline`}
-                    color={focused ? 'primary' : 'textSecondary'}
-                    size={sizes.iconLarge}
-                  />
-                ),
-                tabBarLabel: ({ focused }) => (
-                  <Text
-                    variant="badge"
-                    color={focused ? 'primary' : 'textSecondary'}
-                    numberOfLines={1}
-                    adjustsFontSizeToFit
-                    maxFontSizeMultiplier={1.2}
-                    style={styles.label}
-                  >
-                    {label}
-                  </Text>
-                ),
-              }}
-            />
-          )
+          <Tab.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{
+              title: label,
+              tabBarAccessibilityLabel: label,
+              tabBarIcon: ({ focused }) => (
+                <Icon
+                  name={focused ? icon : `${icon}-outline`}
+                  color={focused ? 'primary' : 'textSecondary'}
+                  size={sizes.iconLarge}
+                />
+              ),
+              tabBarLabel: ({ focused }) => (
+                <Text
+                  variant="badge"
+                  color={focused ? 'primary' : 'textSecondary'}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                  maxFontSizeMultiplier={1.2}
+                  style={styles.label}
+                >
+                  {label}
+                </Text>
+              ),
+            }}
+          />
         );
       })}
     </Tab.Navigator>

@@ -1,42 +1,64 @@
+import type { BillKind, DisputeKind, PaymentRequest, Transaction } from '@aljihu/contracts';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
-import {
-  createNativeStackNavigator,
-  type NativeStackNavigationProp,
-  type NativeStackScreenProps,
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { ComponentType, ReactElement } from 'react';
-import type { AccessParams } from './accessRoutes';
-import type { ActivityParams } from './activityRoutes';
-import type { AssistantParams } from './assistantRoutes';
-import type { CardsParams } from './cardsRoutes';
-import type { PaymentsParams } from './paymentsRoutes';
-import type { SupportParams } from './supportRoutes';
+import type { PaymentAttempt } from '../services/paymentAttemptStorage';
 
-export type TabName = 'Home' | 'Activity' | 'Assistant' | 'Cards' | 'Settings';
-export type TabParams = Record<TabName, undefined>;
+export type TabParams = Record<'Home' | 'Activity' | 'Assistant' | 'Cards' | 'Settings', undefined>;
 
-export type StackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & AccessParams &
-  ActivityParams &
-  AssistantParams &
-  CardsParams &
-  PaymentsParams &
-  SupportParams;
+export type StackParams = {
+  Welcome: undefined;
+  PhoneSignIn: undefined;
+  SignInCode: { phone: string };
+  DevicePending: { deviceId: string };
+  PhraseRecovery: { deviceId: string };
+  ContactRecovery: { deviceId: string; contactLast4: string };
+  Escalation: { deviceId: string };
+  FirstRun: undefined;
+
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Send: undefined;
+  TopUp: undefined;
+  Bill: { kind: BillKind };
+  /** checkoutId is null for a malformed link. */
+  Checkout: { checkoutId: string | null };
+  ScanPay: undefined;
+  Review: { request: PaymentRequest };
+  /** It has attempt when the response to confirmPayment was lost. */
+  Result: { transaction: Transaction } | { attempt: PaymentAttempt };
+  Receipt: { transactionId: string };
+  Points: undefined;
+
+  AddCard: undefined;
+  CardDetail: { cardId: string };
+  CardLimits: { cardId: string };
+  IssueCard: undefined;
+  Verification: undefined;
+
+  AssistantHub: undefined;
+  Reminder: { itemId: string };
+
+  DisputeForm: { transactionId: string; kind: DisputeKind };
+  CaseStatus: { caseId: string };
+  Cases: undefined;
+
+  RecoverySetup: undefined;
+  PhraseSetup: undefined;
+  ContactSetup: undefined;
+  Devices: undefined;
+  NotificationSettings: undefined;
+
+  Help: undefined;
+  AccountLock: undefined;
+  AccountLockCode: { phone: string; contactPhone: string };
+  AccountLocked: undefined;
+};
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
 
-/** Each phase has its own stack, which opens on the phase's first screen. */
-export type SessionPhase = 'signedOut' | 'firstRun' | 'signedIn';
-
-/** What one area adds to the app. Each phase holds that area's `Stack.Screen` elements. */
-export interface AreaRoutes extends Partial<Record<SessionPhase, ReactElement>> {
-  tabs?: Partial<Record<TabName, ComponentType>>;
-  /** Mounted once beside the signed-in stack, for work that belongs to no screen. */
-  Effects?: ComponentType;
-}
-
-export const Stack = createNativeStackNavigator<StackParams>();
-
-/** In a sheet's content and in Effects, only `navigate`, `goBack`, `reset` and `dispatch` exist. */
+/** In a sheet's content, only `navigate`, `goBack`, `reset` and `dispatch` exist. */
 export function useAppNavigation(): NativeStackNavigationProp<StackParams> {
   return useNavigation<NativeStackNavigationProp<StackParams>>();
 }

@@ -87,7 +87,7 @@ export interface ScreenCapture {
   blockCapture: () => Unsubscribe;
 }
 
-export type HapticFeedback = 'selection' | 'success' | 'warning' | 'error';
+export type HapticFeedback = 'selection' | 'success' | 'error';
 
 export interface Haptics {
   playFeedback: (feedback: HapticFeedback) => void;

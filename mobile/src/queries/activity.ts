@@ -21,7 +21,7 @@ import {
 import type { ApiClient } from '../services/apiClient';
 import { useApi } from '../services/useApi';
 import { useIsOnline } from '../store/deviceStatusStore';
-import { activityQueryKey, activitySearchQueryKey, homeQueryKey } from './transactionCache';
+import { ACTIVITY_QUERY_KEY, ACTIVITY_SEARCH_QUERY_KEY, HOME_QUERY_KEY } from './transactionCache';
 
 interface Activity {
   transactions: Transaction[];
@@ -33,7 +33,7 @@ export function hasFilters(filters: ActivityFilters): boolean {
 }
 
 function getListQueryKey(filters: ActivityFilters): QueryKey {
-  return hasFilters(filters) ? [...activitySearchQueryKey, filters] : activityQueryKey;
+  return hasFilters(filters) ? [...ACTIVITY_SEARCH_QUERY_KEY, filters] : ACTIVITY_QUERY_KEY;
 }
 
 /** One call scans a bounded number of Transactions, so a search continues until it has a match. */
@@ -83,7 +83,9 @@ export function useActivity(
     getNextPageParam: (page) => page.nextCursor,
     select: selectActivity,
     initialData: () =>
-      hasFilters(filters) ? undefined : createPagesFromHome(queryClient.getQueryData(homeQueryKey)),
+      hasFilters(filters)
+        ? undefined
+        : createPagesFromHome(queryClient.getQueryData(HOME_QUERY_KEY)),
     initialDataUpdatedAt: 0,
     placeholderData: keepPreviousData,
     enabled: isVisible,

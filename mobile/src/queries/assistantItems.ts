@@ -17,7 +17,7 @@ interface ItemList {
   clockOffsetMs: number;
 }
 
-const queryKey = ['assistantItems'];
+const ITEMS_QUERY_KEY = ['assistantItems'];
 
 /** Returns the time until the first open draft expires and leaves the list, or false with none. */
 function getRefetchDelayMs({ items, clockOffsetMs }: ItemList): number | false {
@@ -32,7 +32,7 @@ function getRefetchDelayMs({ items, clockOffsetMs }: ItemList): number | false {
 export function useAssistantItems(): UseQueryResult<ItemList> {
   const api = useApi();
   return useQuery({
-    queryKey,
+    queryKey: ITEMS_QUERY_KEY,
     queryFn: async () => {
       const { items, serverTime } = await api.callWallet('listAssistantItems', {});
       return { items, clockOffsetMs: serverTime - Date.now() };
@@ -48,14 +48,14 @@ export async function updateCachedItems(
   updateItems: (items: AssistantItem[]) => AssistantItem[],
 ): Promise<void> {
   // A fetch that started before the change would overwrite it.
-  const wasFetching = queryClient.isFetching({ queryKey }) > 0;
-  await queryClient.cancelQueries({ queryKey });
+  const wasFetching = queryClient.isFetching({ queryKey: ITEMS_QUERY_KEY }) > 0;
+  await queryClient.cancelQueries({ queryKey: ITEMS_QUERY_KEY });
   const list = queryClient.setQueryData<ItemList>(
-    queryKey,
+    ITEMS_QUERY_KEY,
     (current) => current && { ...current, items: updateItems(current.items) },
   );
   if (wasFetching || !list) {
-    void queryClient.invalidateQueries({ queryKey });
+    void queryClient.invalidateQueries({ queryKey: ITEMS_QUERY_KEY });
   }
 }
 

@@ -8,7 +8,7 @@ import {
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../services/useApi';
-import { cardLimitsQueryKey, useCardMutation, type CardMutation } from './cards';
+import { CARD_LIMITS_QUERY_KEY, useCardMutation, type CardMutation } from './cards';
 
 export type CardLimitsSummary = OperationOutput<'getCardLimits'>;
 
@@ -16,7 +16,7 @@ export type CardLimitsSummary = OperationOutput<'getCardLimits'>;
 export function useCardLimits(cardId: string): UseQueryResult<CardLimitsSummary> {
   const api = useApi();
   return useQuery({
-    queryKey: [...cardLimitsQueryKey, cardId],
+    queryKey: [...CARD_LIMITS_QUERY_KEY, cardId],
     queryFn: () => api.callWallet('getCardLimits', { cardId }),
     gcTime: 0,
   });

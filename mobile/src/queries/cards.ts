@@ -16,33 +16,34 @@ import {
 import { useTranslation } from 'react-i18next';
 import { PromptError } from '../services/PromptError';
 import { useApi } from '../services/useApi';
-import { homeQueryKey } from './transactionCache';
+import { PAYMENT_OPTIONS_QUERY_KEY } from './paymentOptions';
+import { HOME_QUERY_KEY } from './transactionCache';
 
 export type CardList = OperationOutput<'listCards'>;
 export type CardMutation<Variables = void> = UseMutationResult<Card, Error, Variables>;
 
-const cardsQueryKey = ['cards'];
-export const cardLimitsQueryKey = ['cardLimits'];
+const CARDS_QUERY_KEY = ['cards'];
+export const CARD_LIMITS_QUERY_KEY = ['cardLimits'];
 
 /** The server derives these queries from the cards and the tier. */
 export function invalidateLimitQueries(queryClient: QueryClient): void {
-  void queryClient.invalidateQueries({ queryKey: cardLimitsQueryKey });
-  void queryClient.invalidateQueries({ queryKey: ['paymentOptions'] });
+  void queryClient.invalidateQueries({ queryKey: CARD_LIMITS_QUERY_KEY });
+  void queryClient.invalidateQueries({ queryKey: PAYMENT_OPTIONS_QUERY_KEY });
 }
 
 export function invalidateCardQueries(queryClient: QueryClient): void {
-  void queryClient.invalidateQueries({ queryKey: cardsQueryKey });
-  void queryClient.invalidateQueries({ queryKey: homeQueryKey });
+  void queryClient.invalidateQueries({ queryKey: CARDS_QUERY_KEY });
+  void queryClient.invalidateQueries({ queryKey: HOME_QUERY_KEY });
   invalidateLimitQueries(queryClient);
 }
 
 function updateCachedCards(queryClient: QueryClient, updateCards: (cards: Card[]) => Card[]): void {
   // A list that is already in flight predates the change, and would undo it.
   void queryClient.cancelQueries({
-    queryKey: cardsQueryKey,
+    queryKey: CARDS_QUERY_KEY,
     predicate: ({ state }) => state.data !== undefined,
   });
-  for (const queryKey of [cardsQueryKey, homeQueryKey]) {
+  for (const queryKey of [CARDS_QUERY_KEY, HOME_QUERY_KEY]) {
     queryClient.setQueryData<CardList | HomeSummary>(
       queryKey,
       (data) => data && { ...data, cards: updateCards(data.cards) },
@@ -73,10 +74,10 @@ export function useCards(): UseQueryResult<CardList> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useQuery({
-    queryKey: cardsQueryKey,
+    queryKey: CARDS_QUERY_KEY,
     queryFn: () => api.callWallet('listCards', {}),
     initialData() {
-      const home = queryClient.getQueryData<HomeSummary>(homeQueryKey);
+      const home = queryClient.getQueryData<HomeSummary>(HOME_QUERY_KEY);
       return home && { cards: home.cards, pendingCards: [], cardFeeKobo: home.cardFeeKobo };
     },
     initialDataUpdatedAt: 0,

@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { PromptError } from '../services/PromptError';
 import { useApi } from '../services/useApi';
 import { useSession } from '../store/sessionStore';
-import { homeQueryKey } from './transactionCache';
+import { HOME_QUERY_KEY } from './transactionCache';
 
 const DEVICES_QUERY_KEY = ['devices'];
 
@@ -27,10 +27,10 @@ function joinDeviceIds(devices: { id: string }[]): string {
 /** Also refreshes Home when it lists other requests. Writing to it would re-date its balance. */
 export function storeDevices(queryClient: QueryClient, devices: Device[]): void {
   queryClient.setQueryData(DEVICES_QUERY_KEY, devices);
-  const home = queryClient.getQueryData<HomeSummary>(homeQueryKey);
+  const home = queryClient.getQueryData<HomeSummary>(HOME_QUERY_KEY);
   const pendingDevices = devices.filter((device) => device.status === 'pending');
   if (home && joinDeviceIds(home.pendingDevices) !== joinDeviceIds(pendingDevices)) {
-    void queryClient.invalidateQueries({ queryKey: homeQueryKey });
+    void queryClient.invalidateQueries({ queryKey: HOME_QUERY_KEY });
   }
 }
 

@@ -1,7 +1,7 @@
 import type { HomeSummary } from '@aljihu/contracts';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../services/useApi';
-import { homeQueryKey } from './transactionCache';
+import { HOME_QUERY_KEY } from './transactionCache';
 
 interface LoadedHomeSummary extends HomeSummary {
   /** The age of the balances. dataUpdatedAt also advances when a card or the profile is patched in. */
@@ -11,7 +11,7 @@ interface LoadedHomeSummary extends HomeSummary {
 export function useHomeSummary({ isCacheOnly = false } = {}): UseQueryResult<LoadedHomeSummary> {
   const api = useApi();
   return useQuery({
-    queryKey: homeQueryKey,
+    queryKey: HOME_QUERY_KEY,
     queryFn: async () => ({
       ...(await api.callWallet('getHomeSummary', {})),
       loadedAt: Date.now(),

@@ -13,6 +13,8 @@ type FormOperation = 'getPaymentOptions' | 'getSendForm' | 'getBillForm' | 'getC
 export type BillFormData = OperationOutput<'getBillForm'>;
 export type CheckoutData = OperationOutput<'getCheckout'>;
 
+export const PAYMENT_OPTIONS_QUERY_KEY = ['paymentOptions'];
+
 /** Every payment changes the sources and limits, so a form refreshes them each time it opens. */
 function useFormQuery<Name extends FormOperation>(
   operation: Name,
@@ -20,7 +22,7 @@ function useFormQuery<Name extends FormOperation>(
 ): UseQueryResult<OperationOutput<Name>> {
   const api = useApi();
   return useQuery({
-    queryKey: ['paymentOptions', operation, input],
+    queryKey: [...PAYMENT_OPTIONS_QUERY_KEY, operation, input],
     queryFn: () => api.callWallet(operation, input),
     staleTime: 0,
   });

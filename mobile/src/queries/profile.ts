@@ -8,7 +8,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useApi } from '../services/useApi';
-import { homeQueryKey } from './transactionCache';
+import { HOME_QUERY_KEY } from './transactionCache';
 
 export const PROFILE_QUERY_KEY = ['profile'];
 
@@ -18,9 +18,9 @@ export const PROFILE_MUTATION_SCOPE = { id: 'profile' };
 /** Also refreshes Home when its greeting holds another name. */
 export function storeProfile(queryClient: QueryClient, profile: Profile): void {
   queryClient.setQueryData(PROFILE_QUERY_KEY, profile);
-  const home = queryClient.getQueryData<HomeSummary>(homeQueryKey);
+  const home = queryClient.getQueryData<HomeSummary>(HOME_QUERY_KEY);
   if (home && home.profile.name !== profile.name) {
-    void queryClient.invalidateQueries({ queryKey: homeQueryKey });
+    void queryClient.invalidateQueries({ queryKey: HOME_QUERY_KEY });
   }
 }
 

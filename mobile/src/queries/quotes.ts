@@ -13,18 +13,16 @@ interface QuoteState {
   renewQuote: (source?: PaymentSource | null) => void;
 }
 
-export function useQuote(initialRequest: PaymentRequest, initialQuote?: Quote): QuoteState {
+export function useQuote(initialRequest: PaymentRequest): QuoteState {
   const api = useApi();
   const { random } = usePlatform();
-  const [{ request, idempotencyKey, quote }, setState] = useState(() => ({
+  const [{ request, idempotencyKey }, setState] = useState(() => ({
     request: initialRequest,
     idempotencyKey: random.createUuid(),
-    quote: initialQuote,
   }));
   const query = useQuery({
     queryKey: ['quote', idempotencyKey],
     queryFn: () => api.callWallet('createQuote', request),
-    initialData: quote,
     placeholderData: keepPreviousData,
     staleTime: 'static',
     gcTime: 0,
@@ -34,7 +32,6 @@ export function useQuote(initialRequest: PaymentRequest, initialQuote?: Quote): 
     setState({
       request: { ...request, source: source ?? null },
       idempotencyKey: random.createUuid(),
-      quote: undefined,
     });
   }
 

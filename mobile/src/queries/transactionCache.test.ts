@@ -2,13 +2,13 @@ import { QueryObserver } from '@tanstack/react-query';
 import { buildTransaction } from '../testing/buildTransaction';
 import { createQueryClient } from './createQueryClient';
 import {
-  activityQueryKey,
-  activitySearchQueryKey,
-  homeQueryKey,
+  ACTIVITY_QUERY_KEY,
+  ACTIVITY_SEARCH_QUERY_KEY,
+  HOME_QUERY_KEY,
   storeTransaction,
 } from './transactionCache';
 
-const SEARCH_QUERY_KEY = [...activitySearchQueryKey, { searchText: 'ada' }];
+const SEARCH_QUERY_KEY = [...ACTIVITY_SEARCH_QUERY_KEY, { searchText: 'ada' }];
 const BALANCES = { railKobo: 700, points: 5 };
 const pending = buildTransaction({ id: 'pending', status: 'pending', version: 2, createdAt: 2000 });
 
@@ -16,9 +16,9 @@ const pending = buildTransaction({ id: 'pending', status: 'pending', version: 2,
 function createCacheFixture() {
   const queryClient = createQueryClient();
   const list = { pages: [{ transactions: [pending], nextCursor: pending }], pageParams: [null] };
-  queryClient.setQueryData(activityQueryKey, list);
+  queryClient.setQueryData(ACTIVITY_QUERY_KEY, list);
   queryClient.setQueryData(SEARCH_QUERY_KEY, list);
-  queryClient.setQueryData(homeQueryKey, {
+  queryClient.setQueryData(HOME_QUERY_KEY, {
     balances: { railKobo: 0, points: 0 },
     latestTransactions: [pending],
     pendingTransactions: [pending],
@@ -28,8 +28,8 @@ function createCacheFixture() {
     queryClient,
     storeResponse: (fields) =>
       storeTransaction(queryClient, { transaction: buildTransaction(fields), balances: BALANCES }),
-    getHome: () => queryClient.getQueryData(homeQueryKey),
-    getList: (queryKey = activityQueryKey) =>
+    getHome: () => queryClient.getQueryData(HOME_QUERY_KEY),
+    getList: (queryKey = ACTIVITY_QUERY_KEY) =>
       queryClient.getQueryData(queryKey).pages[0].transactions,
   };
 }
@@ -90,7 +90,7 @@ test('a successful purchase adds its repeat chip', () => {
 test('a Home request in flight restarts when a payment changes', () => {
   const { queryClient, storeResponse } = createCacheFixture();
   const queryFn = jest.fn(() => new Promise(() => {}));
-  new QueryObserver(queryClient, { queryKey: homeQueryKey, queryFn, staleTime: 0 }).subscribe(
+  new QueryObserver(queryClient, { queryKey: HOME_QUERY_KEY, queryFn, staleTime: 0 }).subscribe(
     () => {},
   );
 
@@ -116,5 +116,5 @@ test('a refund that arrives without balances invalidates Home', () => {
     transaction: { ...pending, status: 'reversed', refund, version: 3 },
   });
 
-  expect(queryClient.getQueryState(homeQueryKey).isInvalidated).toBe(true);
+  expect(queryClient.getQueryState(HOME_QUERY_KEY).isInvalidated).toBe(true);
 });

@@ -10,10 +10,10 @@ import {
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 
 /** The keys of the queries that hold Transactions. Search results are not persisted. */
-export const homeQueryKey = ['home'];
-export const activityQueryKey = ['activity'];
-export const activitySearchQueryKey = ['activitySearch'];
-export const transactionQueryKey = ['transaction'];
+export const HOME_QUERY_KEY = ['home'];
+export const ACTIVITY_QUERY_KEY = ['activity'];
+export const ACTIVITY_SEARCH_QUERY_KEY = ['activitySearch'];
+export const TRANSACTION_QUERY_KEY = ['transaction'];
 
 export interface TransactionUpdate {
   transaction: Transaction;
@@ -23,7 +23,7 @@ export interface TransactionUpdate {
 type ActivityPages = InfiniteData<ActivityPage>;
 
 export function getTransactionQueryKey(transactionId: string): QueryKey {
-  return [...transactionQueryKey, transactionId];
+  return [...TRANSACTION_QUERY_KEY, transactionId];
 }
 
 function upsertTransaction(transactions: Transaction[], transaction: Transaction): Transaction[] {
@@ -83,20 +83,20 @@ function updateActivityLists(queryClient: QueryClient, transaction: Transaction)
     return containsTransaction(page) || transaction.createdAt > (page.nextCursor?.createdAt ?? 0);
   }
 
-  queryClient.setQueryData<ActivityPages>(activityQueryKey, (list) =>
+  queryClient.setQueryData<ActivityPages>(ACTIVITY_QUERY_KEY, (list) =>
     updateFirstMatchingPage(list, transaction, coversTransaction),
   );
-  queryClient.setQueriesData<ActivityPages>({ queryKey: activitySearchQueryKey }, (list) =>
+  queryClient.setQueriesData<ActivityPages>({ queryKey: ACTIVITY_SEARCH_QUERY_KEY }, (list) =>
     updateFirstMatchingPage(list, transaction, containsTransaction),
   );
   // Only the server knows the month's totals and what matches a search. Each list asks when next shown.
-  for (const queryKey of [activityQueryKey, activitySearchQueryKey]) {
+  for (const queryKey of [ACTIVITY_QUERY_KEY, ACTIVITY_SEARCH_QUERY_KEY]) {
     void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
   }
 }
 
 function listActivityTransactions(queryClient: QueryClient): Transaction[] {
-  return [activityQueryKey, activitySearchQueryKey]
+  return [ACTIVITY_QUERY_KEY, ACTIVITY_SEARCH_QUERY_KEY]
     .flatMap((queryKey) => queryClient.getQueriesData<ActivityPages>({ queryKey }))
     .flatMap(([, list]) => list?.pages ?? [])
     .flatMap((page) => page.transactions);
@@ -117,10 +117,10 @@ function refreshOutdatedQueries(
     void queryClient.invalidateQueries();
   } else if (
     (after.refund && !balances) ||
-    queryClient.isFetching({ queryKey: homeQueryKey }) > 0
+    queryClient.isFetching({ queryKey: HOME_QUERY_KEY }) > 0
   ) {
     // Home lacks the refund's balance, or its request in flight would restore the old balance.
-    void queryClient.invalidateQueries({ queryKey: homeQueryKey });
+    void queryClient.invalidateQueries({ queryKey: HOME_QUERY_KEY });
   }
 }
 
@@ -129,7 +129,7 @@ export function findCachedTransaction(
   queryClient: QueryClient,
   transactionId: string,
 ): Transaction | undefined {
-  const home = queryClient.getQueryData<HomeSummary>(homeQueryKey);
+  const home = queryClient.getQueryData<HomeSummary>(HOME_QUERY_KEY);
   return [
     queryClient.getQueryData<Transaction>(getTransactionQueryKey(transactionId)) ?? [],
     home?.latestTransactions ?? [],
@@ -152,7 +152,7 @@ export function storeTransaction(queryClient: QueryClient, update: TransactionUp
     return cachedTransaction;
   }
   queryClient.setQueryData(getTransactionQueryKey(transaction.id), transaction);
-  queryClient.setQueryData<HomeSummary>(homeQueryKey, (home) => home && updateHome(home, update));
+  queryClient.setQueryData<HomeSummary>(HOME_QUERY_KEY, (home) => home && updateHome(home, update));
   if (!isCurrentInActivity(queryClient, transaction)) {
     updateActivityLists(queryClient, transaction);
   }

@@ -10,13 +10,13 @@ import { useCallback, useEffect } from 'react';
 import { usePlatform } from '../platform/usePlatform';
 import { useApi } from '../services/useApi';
 import {
-  activityQueryKey,
-  activitySearchQueryKey,
+  ACTIVITY_QUERY_KEY,
+  ACTIVITY_SEARCH_QUERY_KEY,
   findCachedTransaction,
   getTransactionQueryKey,
-  homeQueryKey,
+  HOME_QUERY_KEY,
   storeTransaction,
-  transactionQueryKey,
+  TRANSACTION_QUERY_KEY,
   type TransactionUpdate,
 } from './transactionCache';
 
@@ -91,10 +91,10 @@ export function useRefreshTransactionsOnPush(): void {
     () =>
       notifications.subscribeToReceived(() => {
         for (const queryKey of [
-          homeQueryKey,
-          activityQueryKey,
-          activitySearchQueryKey,
-          transactionQueryKey,
+          HOME_QUERY_KEY,
+          ACTIVITY_QUERY_KEY,
+          ACTIVITY_SEARCH_QUERY_KEY,
+          TRANSACTION_QUERY_KEY,
         ]) {
           void queryClient.invalidateQueries({ queryKey });
         }

@@ -10,9 +10,9 @@ import {
 import { useApi } from '../services/useApi';
 import { invalidateLimitQueries } from './cards';
 import { PROFILE_QUERY_KEY } from './profile';
-import { homeQueryKey } from './transactionCache';
+import { HOME_QUERY_KEY } from './transactionCache';
 
-const verificationQueryKey = ['verification'];
+const VERIFICATION_QUERY_KEY = ['verification'];
 const PENDING_POLL_INTERVAL_MS = 5 * SECOND_MS;
 const UPLOAD_TIMEOUT_MS = 60 * SECOND_MS;
 
@@ -26,7 +26,7 @@ function storeKycStatus(queryClient: QueryClient, { kycStatus, verifiedName }: V
     PROFILE_QUERY_KEY,
     profile && { ...profile, kycStatus, name: verifiedName ?? profile.name },
   );
-  void queryClient.invalidateQueries({ queryKey: homeQueryKey });
+  void queryClient.invalidateQueries({ queryKey: HOME_QUERY_KEY });
   invalidateLimitQueries(queryClient);
 }
 
@@ -34,7 +34,7 @@ export function useVerification(): UseQueryResult<Verification> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useQuery({
-    queryKey: verificationQueryKey,
+    queryKey: VERIFICATION_QUERY_KEY,
     async queryFn() {
       const verification = await api.callWallet('getVerification', {});
       storeKycStatus(queryClient, verification);
@@ -58,10 +58,10 @@ export function useSubmitVerification(): UseMutationResult<
     mutationFn: (input) =>
       api.callWallet('submitVerification', input, { timeoutMs: UPLOAD_TIMEOUT_MS }),
     onSuccess(verification) {
-      queryClient.setQueryData(verificationQueryKey, verification);
+      queryClient.setQueryData(VERIFICATION_QUERY_KEY, verification);
       storeKycStatus(queryClient, verification);
     },
     // The check may have run with its response lost.
-    onError: () => void queryClient.invalidateQueries({ queryKey: verificationQueryKey }),
+    onError: () => void queryClient.invalidateQueries({ queryKey: VERIFICATION_QUERY_KEY }),
   });
 }

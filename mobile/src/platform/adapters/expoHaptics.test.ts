@@ -9,11 +9,8 @@ test('a selection plays the selection haptic', () => {
   expect(selectionAsync).toHaveBeenCalled();
 });
 
-test.each(['success', 'warning', 'error'] as const)(
-  '%s plays its notification haptic',
-  (feedback) => {
-    expoHaptics.playFeedback(feedback);
+test.each(['success', 'error'] as const)('%s plays its notification haptic', (feedback) => {
+  expoHaptics.playFeedback(feedback);
 
-    expect(notificationAsync).toHaveBeenCalledWith(feedback);
-  },
-);
+  expect(notificationAsync).toHaveBeenCalledWith(feedback);
+});

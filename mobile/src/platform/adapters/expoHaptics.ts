@@ -3,7 +3,6 @@ import type { Haptics } from '../Platform';
 
 const NOTIFICATION_TYPES = {
   success: NotificationFeedbackType.Success,
-  warning: NotificationFeedbackType.Warning,
   error: NotificationFeedbackType.Error,
 };
 

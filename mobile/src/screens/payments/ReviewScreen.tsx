@@ -16,10 +16,7 @@ import { useQuote } from '../../queries/quotes';
 export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>): ReactNode {
   const { t } = useTranslation();
   const { showInfo } = useToast();
-  const { request, idempotencyKey, query, renewQuote } = useQuote(
-    route.params.request,
-    route.params.quote,
-  );
+  const { request, idempotencyKey, query, renewQuote } = useQuote(route.params.request);
   const confirmation = useConfirmPayment();
   const { data: result, variables, isSuccess: isSubmitted, isPending: isSubmitting } = confirmation;
   const isBusy = isSubmitting || isSubmitted || query.isFetching;
