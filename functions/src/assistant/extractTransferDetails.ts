@@ -2,7 +2,7 @@ import type { OperationInput, OperationOutput } from '@aljihu/contracts';
 import type { WalletContext } from '../api/context';
 import { loadBanks } from '../catalog/loadCatalog';
 import { analyzeMessage } from './parser/analyzeMessage';
-import { isPastedMessage } from './parser/detectNonRequest';
+import { isPastedMessage } from './parser/intents/detectNonRequest';
 import { fillSlots } from './parser/fillSlots';
 import { parseTarget } from './payees/parseTarget';
 

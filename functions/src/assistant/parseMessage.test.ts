@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { parseMessage } from './parseMessage';
-import { getLexicon } from './parser/lexicon';
+import { getLexicon } from './parser/text/lexicon';
 
 const PROPERTY_OPTIONS = { seed: 7, numRuns: 1000 };
 

@@ -1,12 +1,12 @@
 import { MAX_MESSAGE_LENGTH } from '@aljihu/contracts';
 import { omitUndefined } from './omitUndefined';
 import { analyzeMessage, type AnalyzedMessage } from './parser/analyzeMessage';
-import type { Intent } from './parser/classifyIntent';
-import { classifyPayment, type PaymentIntent } from './parser/classifyPayment';
+import type { Intent } from './parser/intents/classifyIntent';
+import { classifyPayment, type PaymentIntent } from './parser/intents/classifyPayment';
 import { extractHistoryQuery, type HistoryQuery } from './parser/extractHistoryQuery';
-import type { StatedTime } from './parser/extractSchedule';
+import type { StatedTime } from './parser/entities/extractSchedule';
 import { fillSlots, inferMemoryType, type Slots } from './parser/fillSlots';
-import { findNamedProduct } from './parser/findProduct';
+import { findNamedProduct } from './parser/intents/findProduct';
 
 /** The intent of a message, and only the details that its text states. */
 export interface ParsedMessage extends Slots, Partial<HistoryQuery> {

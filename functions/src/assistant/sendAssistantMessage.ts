@@ -13,7 +13,7 @@ import { buildRequest } from './conversation/buildRequest';
 import { replyToUnknownMessage } from './conversation/replyToUnknownMessage';
 import { parseMessage } from './parseMessage';
 import { analyzeMessage } from './parser/analyzeMessage';
-import type { PaymentIntent } from './parser/classifyPayment';
+import type { PaymentIntent } from './parser/intents/classifyPayment';
 
 async function replyToNewMessage(context: AssistantContext, text: string): Promise<AssistantReply> {
   const parsedMessage = parseMessage(text);

@@ -7,12 +7,12 @@ import {
   type OpenQuestion,
 } from '@aljihu/contracts';
 import type { AnalyzedMessage } from '../parser/analyzeMessage';
-import { isPaymentIntent } from '../parser/classifyPayment';
-import { isNegated, isOutOfScope, isPastedMessage } from '../parser/detectNonRequest';
+import { isPaymentIntent } from '../parser/intents/classifyPayment';
+import { isNegated, isOutOfScope, isPastedMessage } from '../parser/intents/detectNonRequest';
 import { fillSlots } from '../parser/fillSlots';
-import { findNamedProduct } from '../parser/findProduct';
-import { hasTag } from '../parser/phraseQueries';
-import { PAYMENT_VERBS } from '../parser/tagGroups';
+import { findNamedProduct } from '../parser/intents/findProduct';
+import { hasTag } from '../parser/text/phraseQueries';
+import { PAYMENT_VERBS } from '../parser/text/tagGroups';
 import { isPhoneType } from '../payees/matchPayees';
 import { getStatedFields } from './buildRequest';
 import { resolveStatedTime } from './resolveStatedTime';

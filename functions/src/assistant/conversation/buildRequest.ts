@@ -1,7 +1,7 @@
 import type { AssistantRequest } from '@aljihu/contracts';
 import { omitUndefined } from '../omitUndefined';
 import type { ParsedMessage } from '../parseMessage';
-import type { PaymentIntent } from '../parser/classifyPayment';
+import type { PaymentIntent } from '../parser/intents/classifyPayment';
 import type { Slots } from '../parser/fillSlots';
 import { resolveStatedTime } from './resolveStatedTime';
 

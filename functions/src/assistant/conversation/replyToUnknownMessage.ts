@@ -1,9 +1,9 @@
 import type { AssistantReply, StatementKey } from '@aljihu/contracts';
-import { isNegated, isPastedMessage } from '../parser/detectNonRequest';
-import type { Tag } from '../parser/lexicon';
-import { normalizeMessage } from '../parser/normalizeMessage';
-import { countUnknownWords, hasTag } from '../parser/phraseQueries';
-import { PAYMENT_VERBS } from '../parser/tagGroups';
+import { isNegated, isPastedMessage } from '../parser/intents/detectNonRequest';
+import type { Tag } from '../parser/text/lexicon';
+import { normalizeMessage } from '../parser/text/normalizeMessage';
+import { countUnknownWords, hasTag } from '../parser/text/phraseQueries';
+import { PAYMENT_VERBS } from '../parser/text/tagGroups';
 import { createStatement } from './replies';
 
 const SMALL_TALK_KEYS: [Tag, StatementKey][] = [

@@ -6,7 +6,7 @@ import {
   listOccurrences,
   MINUTE_MS,
 } from '@aljihu/contracts';
-import { DEFAULT_TIME_OF_DAY, type StatedTime } from '../parser/extractSchedule';
+import { DEFAULT_TIME_OF_DAY, type StatedTime } from '../parser/entities/extractSchedule';
 
 const MAX_DELAY_MS = 366 * DAY_MS;
 const MONTH_COUNT = 12;

@@ -1,6 +1,6 @@
 import type { CardSnapshot } from '@aljihu/contracts';
-import { normalizeMessage } from '../parser/normalizeMessage';
-import { findPhrases } from '../parser/phraseQueries';
+import { normalizeMessage } from '../parser/text/normalizeMessage';
+import { findPhrases } from '../parser/text/phraseQueries';
 import { isMentioned } from '../payees/names';
 
 function listBankSlugs(text: string): string[] {

@@ -1,7 +1,12 @@
 import { selectDefaultSource, type SourceOption } from '@aljihu/contracts';
 import type { AssistantContext } from '../AssistantContext';
-import { normalizeMessage } from '../parser/normalizeMessage';
-import { findPhrases, getTextAt, hasSequence, listFollowingIndexes } from '../parser/phraseQueries';
+import { normalizeMessage } from '../parser/text/normalizeMessage';
+import {
+  findPhrases,
+  getTextAt,
+  hasSequence,
+  listFollowingIndexes,
+} from '../parser/text/phraseQueries';
 import { findMentionedCards } from './findMentionedCards';
 
 // Long enough for "with my GTB card ending 4081".

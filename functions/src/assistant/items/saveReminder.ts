@@ -10,7 +10,7 @@ import {
 import type { AssistantContext } from '../AssistantContext';
 import { askQuestion, createStatement } from '../conversation/replies';
 import { resolveStatedTime } from '../conversation/resolveStatedTime';
-import { DEFAULT_TIME_OF_DAY } from '../parser/extractSchedule';
+import { DEFAULT_TIME_OF_DAY } from '../parser/entities/extractSchedule';
 import { loadRememberedPayees } from '../payees/loadKnownPayees';
 import { findMentionedPayees, matchPayees, servesType } from '../payees/matchPayees';
 import { capitalizeName } from '../payees/names';

@@ -1,6 +1,6 @@
-import { classifyIntent, type Intent } from './classifyIntent';
-import { extractEntities, type Entities } from './extractEntities';
-import { normalizeMessage, type Message } from './normalizeMessage';
+import { classifyIntent, type Intent } from './intents/classifyIntent';
+import { extractEntities, type Entities } from './entities/extractEntities';
+import { normalizeMessage, type Message } from './text/normalizeMessage';
 
 export interface AnalyzedMessage {
   text: string;

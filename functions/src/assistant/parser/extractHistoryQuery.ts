@@ -3,10 +3,10 @@ import {
   type AssistantPaymentType,
   type SpendingPeriod,
 } from '@aljihu/contracts';
-import type { Entities } from './extractEntities';
-import { findNamedProduct } from './findProduct';
-import type { Message } from './normalizeMessage';
-import { findPhrases, hasTag } from './phraseQueries';
+import type { Entities } from './entities/extractEntities';
+import { findNamedProduct } from './intents/findProduct';
+import type { Message } from './text/normalizeMessage';
+import { findPhrases, hasTag } from './text/phraseQueries';
 
 export interface HistoryQuery {
   historyTopic: 'token' | 'spending' | 'status' | 'list';

@@ -4,13 +4,13 @@ import {
   type AssistantPaymentType,
 } from '@aljihu/contracts';
 import { PHONE_ACCOUNT_BANK_SLUGS } from '../vocabulary/banks';
-import type { PaymentIntent } from './classifyPayment';
-import type { Entities } from './extractEntities';
-import { findNamedProduct, isPhoneIdentifier } from './findProduct';
-import type { Tag } from './lexicon';
-import type { Message } from './normalizeMessage';
-import { findPhrases, hasTag, hasTagAt } from './phraseQueries';
-import { isNameAndAmount } from './sentencePatterns';
+import type { PaymentIntent } from './intents/classifyPayment';
+import type { Entities } from './entities/extractEntities';
+import { findNamedProduct, isPhoneIdentifier } from './intents/findProduct';
+import type { Tag } from './text/lexicon';
+import type { Message } from './text/normalizeMessage';
+import { findPhrases, hasTag, hasTagAt } from './text/phraseQueries';
+import { isNameAndAmount } from './intents/sentencePatterns';
 
 export interface Slots {
   amountKobo?: number;

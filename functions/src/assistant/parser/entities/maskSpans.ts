@@ -1,5 +1,5 @@
-import type { Message, Span } from './normalizeMessage';
-import { listIndexes } from './phraseQueries';
+import type { Message, Span } from '../text/normalizeMessage';
+import { listIndexes } from '../text/phraseQueries';
 
 /** Blanks the tokens that one extractor has read, so that the next cannot read them again. */
 export function maskSpans(message: Message, spans: (Span | undefined)[]): Message {

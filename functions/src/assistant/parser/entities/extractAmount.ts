@@ -1,7 +1,7 @@
 import { MAX_AMOUNT_KOBO, parseNairaAmount } from '@aljihu/contracts';
-import { getLexicon, type Tag } from './lexicon';
-import type { Message, Span } from './normalizeMessage';
-import { getTextAt, hasTag, hasTagAt } from './phraseQueries';
+import { getLexicon, type Tag } from '../text/lexicon';
+import type { Message, Span } from '../text/normalizeMessage';
+import { getTextAt, hasTag, hasTagAt } from '../text/phraseQueries';
 import { readNumber } from './readNumber';
 
 export interface AmountMention extends Span {

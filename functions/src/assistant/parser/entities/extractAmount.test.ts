@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { parseMessage } from '../parseMessage';
+import { parseMessage } from '../../parseMessage';
 
 function parseAmountKobo(amountText) {
   return parseMessage(`transfer ${amountText} to Ada`).amountKobo;

@@ -1,6 +1,6 @@
-import { getLexicon, type NumeralGrammar } from './lexicon';
-import type { Message } from './normalizeMessage';
-import { getTextAt } from './phraseQueries';
+import { getLexicon, type NumeralGrammar } from '../text/lexicon';
+import type { Message } from '../text/normalizeMessage';
+import { getTextAt } from '../text/phraseQueries';
 
 export interface NumberReading {
   value: number;

@@ -1,6 +1,6 @@
 import { MAX_PAYEE_NAME_LENGTH } from '@aljihu/contracts';
-import { getLexicon, type Tag } from './lexicon';
-import type { Message, Span } from './normalizeMessage';
+import { getLexicon, type Tag } from '../text/lexicon';
+import type { Message, Span } from '../text/normalizeMessage';
 import {
   findPhrases,
   getTextAt,
@@ -8,7 +8,7 @@ import {
   hasTagAt,
   isCapitalizedAt,
   listFollowingIndexes,
-} from './phraseQueries';
+} from '../text/phraseQueries';
 
 /** What introduces a name, from the strongest evidence to the weakest. */
 const MARKERS = ['as', 'to', 'verb', 'possessive', 'for', 'none'] as const;

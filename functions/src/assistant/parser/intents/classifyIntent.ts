@@ -1,10 +1,10 @@
 import { classifyPayment, type PaymentIntent } from './classifyPayment';
 import { isNegated, isOutOfScope, isPastedMessage, isQuestion } from './detectNonRequest';
 import { asksAboutBalance, asksAboutTransactions } from './detectQuery';
-import type { Entities } from './extractEntities';
-import type { Message } from './normalizeMessage';
-import { countUnknownWords, hasSequence, hasTag } from './phraseQueries';
-import { PAYMENT_VERBS, PRODUCT_NOUNS } from './tagGroups';
+import type { Entities } from '../entities/extractEntities';
+import type { Message } from '../text/normalizeMessage';
+import { countUnknownWords, hasSequence, hasTag } from '../text/phraseQueries';
+import { PAYMENT_VERBS, PRODUCT_NOUNS } from '../text/tagGroups';
 
 export type Intent =
   | PaymentIntent

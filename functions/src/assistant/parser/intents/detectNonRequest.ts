@@ -1,5 +1,5 @@
-import type { Entities } from './extractEntities';
-import type { Message, Phrase } from './normalizeMessage';
+import type { Entities } from '../entities/extractEntities';
+import type { Message, Phrase } from '../text/normalizeMessage';
 import {
   findPhrases,
   getTextAt,
@@ -7,8 +7,8 @@ import {
   hasTag,
   hasTagAt,
   listPrecedingIndexes,
-} from './phraseQueries';
-import { PAYMENT_VERBS } from './tagGroups';
+} from '../text/phraseQueries';
+import { PAYMENT_VERBS } from '../text/tagGroups';
 
 const MIN_PASTED_HINT_COUNT = 2;
 

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { parseMessage } from '../parseMessage';
+import { parseMessage } from '../../parseMessage';
 
 const MESSAGES_BY_KIND = {
   'a negation': [

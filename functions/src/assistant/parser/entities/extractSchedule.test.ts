@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { parseMessage } from '../parseMessage';
+import { parseMessage } from '../../parseMessage';
 
 test.each([
   ['load 100 on my line daily at 7:15am', '15 7 * * *'],

@@ -1,5 +1,5 @@
-import type { Message, Span } from './normalizeMessage';
-import { getTextAt, hasTagAt } from './phraseQueries';
+import type { Message, Span } from '../text/normalizeMessage';
+import { getTextAt, hasTagAt } from '../text/phraseQueries';
 import { readNumber, type NumberReading } from './readNumber';
 
 export interface DataSize extends Span {

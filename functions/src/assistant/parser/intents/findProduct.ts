@@ -1,8 +1,8 @@
 import { parsePhoneNumber, type AssistantPaymentType } from '@aljihu/contracts';
-import type { Entities } from './extractEntities';
-import type { Message } from './normalizeMessage';
-import { findPhrases, hasSequence, hasTag, hasTagAt } from './phraseQueries';
-import { PAYMENT_VERBS } from './tagGroups';
+import type { Entities } from '../entities/extractEntities';
+import type { Message } from '../text/normalizeMessage';
+import { findPhrases, hasSequence, hasTag, hasTagAt } from '../text/phraseQueries';
+import { PAYMENT_VERBS } from '../text/tagGroups';
 
 type Product = Exclude<AssistantPaymentType, 'transfer'>;
 

@@ -1,6 +1,6 @@
-import type { Tag } from './lexicon';
-import type { Message, Span } from './normalizeMessage';
-import { getTextAt, hasTag, hasTagAt } from './phraseQueries';
+import type { Tag } from '../text/lexicon';
+import type { Message, Span } from '../text/normalizeMessage';
+import { getTextAt, hasTag, hasTagAt } from '../text/phraseQueries';
 import { readNumber } from './readNumber';
 
 export interface TimeOfDay {

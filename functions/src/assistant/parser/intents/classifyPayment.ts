@@ -1,8 +1,8 @@
 import { ASSISTANT_PAYMENT_TYPES, type AssistantPaymentType } from '@aljihu/contracts';
-import type { Entities } from './extractEntities';
+import type { Entities } from '../entities/extractEntities';
 import { findImpliedProduct, findNamedProduct } from './findProduct';
-import type { Message } from './normalizeMessage';
-import { countUnknownWords, hasSequence, hasTag } from './phraseQueries';
+import type { Message } from '../text/normalizeMessage';
+import { countUnknownWords, hasSequence, hasTag } from '../text/phraseQueries';
 import {
   hasFillerWords,
   hasRecipient,
@@ -12,7 +12,7 @@ import {
   isVerblessRequest,
   movesMoney,
 } from './sentencePatterns';
-import { MONEY_NOUNS, PAYMENT_VERBS, PRODUCT_NOUNS } from './tagGroups';
+import { MONEY_NOUNS, PAYMENT_VERBS, PRODUCT_NOUNS } from '../text/tagGroups';
 
 /** `bill` is a bill whose kind is unstated or unsupported. */
 export type PaymentIntent = AssistantPaymentType | 'bill';

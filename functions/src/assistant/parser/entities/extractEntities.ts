@@ -4,8 +4,8 @@ import { extractIdentifiers } from './extractIdentifiers';
 import { extractName, type Name } from './extractName';
 import { extractSchedule, type Schedule } from './extractSchedule';
 import { maskSpans } from './maskSpans';
-import type { Message, Span } from './normalizeMessage';
-import { findPhrases, getTextAt, hasTagAt } from './phraseQueries';
+import type { Message, Span } from '../text/normalizeMessage';
+import { findPhrases, getTextAt, hasTagAt } from '../text/phraseQueries';
 
 export interface Entities {
   /** The distinct phone, account, meter and smartcard numbers, as digits. */

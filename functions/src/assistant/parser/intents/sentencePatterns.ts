@@ -1,13 +1,13 @@
-import type { Entities } from './extractEntities';
-import type { Message } from './normalizeMessage';
+import type { Entities } from '../entities/extractEntities';
+import type { Message } from '../text/normalizeMessage';
 import {
   countUnknownWords,
   findPhrases,
   hasTag,
   hasTagAt,
   listFollowingIndexes,
-} from './phraseQueries';
-import { MONEY_NOUNS, PRODUCT_NOUNS } from './tagGroups';
+} from '../text/phraseQueries';
+import { MONEY_NOUNS, PRODUCT_NOUNS } from '../text/tagGroups';
 
 // ₦50. A number that is not a multiple of it, as in "testing 123", needs a verb to be an amount.
 const ROUND_AMOUNT_KOBO = 5000;

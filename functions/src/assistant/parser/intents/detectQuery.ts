@@ -1,8 +1,8 @@
 import { isQuestion } from './detectNonRequest';
-import type { Entities } from './extractEntities';
-import type { Message } from './normalizeMessage';
-import { countUnknownWords, hasSequence, hasTag } from './phraseQueries';
-import { ACCOUNT_NOUNS, MONEY_NOUNS, PAYMENT_VERBS, PRODUCT_NOUNS } from './tagGroups';
+import type { Entities } from '../entities/extractEntities';
+import type { Message } from '../text/normalizeMessage';
+import { countUnknownWords, hasSequence, hasTag } from '../text/phraseQueries';
+import { ACCOUNT_NOUNS, MONEY_NOUNS, PAYMENT_VERBS, PRODUCT_NOUNS } from '../text/tagGroups';
 
 function isAsking(message: Message): boolean {
   return isQuestion(message) || hasTag(message, 'show', 'remind');

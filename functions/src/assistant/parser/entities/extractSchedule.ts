@@ -1,9 +1,9 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@aljihu/contracts';
 import { extractTimeOfDay, type TimeOfDay } from './extractTimeOfDay';
-import type { Tag } from './lexicon';
+import type { Tag } from '../text/lexicon';
 import { maskSpans } from './maskSpans';
-import type { Message, Span } from './normalizeMessage';
-import { findPhrases, getTextAt, hasSequence, hasTag, hasTagAt } from './phraseQueries';
+import type { Message, Span } from '../text/normalizeMessage';
+import { findPhrases, getTextAt, hasSequence, hasTag, hasTagAt } from '../text/phraseQueries';
 import { readNumber } from './readNumber';
 
 /** A future time as the message states it. The parser has no clock, so it is relative. */

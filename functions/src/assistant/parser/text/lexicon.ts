@@ -1,17 +1,17 @@
-import { memoizeResult } from '../../memoizeResult';
-import { BANK_ALIASES, BANK_KEYWORDS } from '../vocabulary/banks';
+import { memoizeResult } from '../../../memoizeResult';
+import { BANK_ALIASES, BANK_KEYWORDS } from '../../vocabulary/banks';
 import {
   BILLER_KEYWORDS,
   CABLE_BILLER_ALIASES,
   NETWORK_ALIASES,
   POWER_BILLER_ALIASES,
-} from '../vocabulary/billers';
-import { english } from '../vocabulary/english';
-import { hausa } from '../vocabulary/hausa';
-import { igbo } from '../vocabulary/igbo';
-import { pidgin } from '../vocabulary/pidgin';
-import type { Concept, Numerals, PhraseList } from '../vocabulary/Vocabulary';
-import { yoruba } from '../vocabulary/yoruba';
+} from '../../vocabulary/billers';
+import { english } from '../../vocabulary/english';
+import { hausa } from '../../vocabulary/hausa';
+import { igbo } from '../../vocabulary/igbo';
+import { pidgin } from '../../vocabulary/pidgin';
+import type { Concept, Numerals, PhraseList } from '../../vocabulary/Vocabulary';
+import { yoruba } from '../../vocabulary/yoruba';
 
 /** These tags carry a value: a slug, or the index of a weekday or month. */
 type ValueTag = 'bank' | 'network' | 'cableBiller' | 'powerBiller' | 'weekday' | 'month';

@@ -1,6 +1,6 @@
 import { parsePhoneNumber } from '@aljihu/contracts';
-import type { Message, Span } from './normalizeMessage';
-import { getTextAt, hasTagAt, listIndexes } from './phraseQueries';
+import type { Message, Span } from '../text/normalizeMessage';
+import { getTextAt, hasTagAt, listIndexes } from '../text/phraseQueries';
 
 /** A phone, account, meter or smartcard number. */
 export interface Identifier extends Span {
