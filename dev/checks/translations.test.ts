@@ -63,6 +63,15 @@ describe.each(Object.entries(CATALOGS))('%s texts', (_name, readTexts) => {
   });
 });
 
+// Hermes has no Intl.PluralRules, so i18next applies the English rule to every language.
+test('every plural has both forms', () => {
+  const keys = Object.keys(CATALOGS.app('en'));
+  const listStems = (suffix) =>
+    keys.filter((key) => key.endsWith(suffix)).map((key) => key.slice(0, -suffix.length));
+
+  expect(listStems('_one')).toEqual(listStems('_other'));
+});
+
 test.each(LANGUAGES)("the bundled fonts hold every character of the app's %s texts", (language) => {
   const characters = new Set(Object.values(CATALOGS.app(language)).join('').replaceAll('\n', ''));
 

@@ -12,12 +12,12 @@ const CALENDAR_NAMES = {
     months:
       'Jenụwarị Febrụwarị Maachị Epreel Mee Juun Julaị Ọgọọst Septemba Ọktoba Novemba Disemba',
     monthsShort: 'Jen Feb Maa Epr Mee Juu Jul Ọgọ Sep Ọkt Nov Dis',
-    weekdays: 'Sọnde Mọnde Tiuzdee Wenezdee Tọọzdee Fraịdee Satọdee',
+    weekdays: 'Sọndee Mọnde Tiuzdee Wenezdee Tọọzdee Fraịdee Satọdee',
   },
   yo: {
     months: 'Ṣẹ́rẹ́ Èrèlè Ẹrẹ̀nà Ìgbé Ẹ̀bibi Òkúdu Agẹmọ Ògún Owewe Ọ̀wàrà Bélú Ọ̀pẹ̀',
     monthsShort: 'Ṣẹ́rẹ́ Èrèlè Ẹrẹ̀nà Ìgbé Ẹ̀bibi Òkúdu Agẹmọ Ògún Owewe Ọ̀wàrà Bélú Ọ̀pẹ̀',
-    weekdays: 'Àìkú Ajé Ìsẹ́gun Ọjọ́rú Ọjọ́bọ̀ Ẹtì Àbámẹ́ta',
+    weekdays: 'Àìkú Ajé Ìṣẹ́gun Ọjọ́rú Ọjọ́bọ̀ Ẹtì Àbámẹ́ta',
   },
 };
 
