@@ -54,3 +54,12 @@ test('paging lists each case once when all have the same openedAt', async () => 
   expect([...firstPage.cases, ...lastPage.cases].map(({ id }) => id)).toEqual(caseIds.toSorted());
   expect(lastPage.nextCursor).toBeNull();
 });
+
+// startTestBackend fails a test whose query has no index in firestore.indexes.json.
+test('the resolved cases of one category have an index', async () => {
+  const { agent } = await startWithAgent();
+
+  const page = await agent.client.listCases({ isResolved: true, category: 'disputes' });
+
+  expect(page.cases).toEqual([]);
+});
