@@ -1,14 +1,14 @@
 import { MINUTE_MS, POLL_INTERVAL_MS } from '@aljihu/contracts';
 import type { Step } from '../../database/paymentCollections';
 import type { MoneyQueryResult, MoneySendResult } from '../../partner/PaymentsPartner';
-import { getStepByReference, isHold } from '../steps';
+import { findStep, getStepByReference, isHold } from '../steps';
 import { applyOperation } from './applyOperation';
 import { failStep } from './failStep';
 import { updatePollSchedule } from './pollSchedule';
 import { claimSend, type TransactionChange } from './TransactionChange';
 
 const RESEND_WINDOW_MS = 5 * MINUTE_MS;
-// Twice RESEND_WINDOW_MS, so that no resend can still be on its way when the step fails.
+// Twice RESEND_WINDOW_MS, so that no resend can still be in flight when the step fails.
 const NOT_FOUND_TIMEOUT_MS = 10 * MINUTE_MS;
 
 /** The result of one send or query of a step. */
@@ -19,19 +19,31 @@ export interface StepReport {
   requestedAt: number;
 }
 
+function canResend(
+  { transaction, now }: TransactionChange,
+  step: Step,
+  isCardFrozen: boolean,
+): boolean {
+  const isDue =
+    now - step.startedAt < RESEND_WINDOW_MS && now - step.lastSentAt >= POLL_INTERVAL_MS;
+  // A reversed charge has returned the total to the card, so no money backs a later step.
+  const isBlocked =
+    step.name === 'funding'
+      ? isCardFrozen
+      : findStep(transaction, 'funding')?.status === 'reversed';
+  return isDue && !isBlocked;
+}
+
 function applyNotFound(
   change: TransactionChange,
   step: Step,
   requestedAt: number,
   isCardFrozen: boolean,
 ): void {
-  const isResendDue =
-    change.now - step.startedAt < RESEND_WINDOW_MS &&
-    change.now - step.lastSentAt >= POLL_INTERVAL_MS;
   // A hold is never resent, so one that the partner does not know is released at once.
   if (isHold(step) || requestedAt - step.startedAt >= NOT_FOUND_TIMEOUT_MS) {
     failStep(change, step, 'processing_failed');
-  } else if (isResendDue && !(step.name === 'funding' && isCardFrozen)) {
+  } else if (canResend(change, step, isCardFrozen)) {
     claimSend(change, step);
   }
 }

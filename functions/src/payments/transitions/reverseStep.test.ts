@@ -94,6 +94,17 @@ describe('a reversed charge', () => {
     await expectLedgers(context.backend, transfer, {});
   });
 
+  test('stops the resend of a transfer that the partner never received', async () => {
+    const context = await startPaymentTest();
+    await context.sandbox.injectFault({ call: 'transfer', effect: 'server_error' });
+    await sendTransfer(context.user);
+    await reverseCharge(context);
+
+    await context.backend.advanceTime(MINUTE_MS);
+
+    expect(await context.sandbox.listDeliveries()).toEqual([]);
+  });
+
   test('is the only refund when it makes a card refund fail', async () => {
     const context = await startPaymentTest();
     const topUp = await topUpRail(context.user, 500_000);
