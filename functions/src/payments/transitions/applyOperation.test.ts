@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS, getMoneyLocation } from '@aljihu/contracts';
+import { getMoneyLocation, MINUTE_MS, SECOND_MS } from '@aljihu/contracts';
 import { submitCard } from '@aljihu/dev/harness/builders/cards';
 import {
   buyPower,
@@ -7,7 +7,7 @@ import {
   sendTransfer,
 } from '@aljihu/dev/harness/builders/payments';
 import { createAccountNumber, createCardNumber } from '@aljihu/dev/sandbox/testData';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { expectLedgers } from '../testing/expectLedgers';
 import { startPaymentTest } from '../testing/startPaymentTest';
 import { listCaseKinds } from '../testing/storedRecords';
@@ -139,6 +139,19 @@ describe('prepaid power with a late token', () => {
 
     expect(purchase).toMatchObject({ status: 'success', token: null, isTokenPending: true });
     await expectLedgers(backend, purchase, { cards: -100_000, payees: 100_000 });
+  });
+
+  test('has its token pending when the reply omits the power details', async () => {
+    const { backend, user } = await startPaymentTest({ balanceKobo: 100_000 });
+    vi.spyOn(backend.partner.money, 'sendOperation').mockResolvedValue({
+      status: 'succeeded',
+      amountKobo: 100_000,
+      currency: 'NGN',
+      sessionId: null,
+      power: null,
+    });
+
+    expect(await buyPower(user)).toMatchObject({ status: 'success', isTokenPending: true });
   });
 
   test('is polled until the token arrives', async () => {

@@ -1,4 +1,9 @@
-import { isRailCredit, type SourceType, type TransactionEventType } from '@aljihu/contracts';
+import {
+  isPowerTokenStep,
+  isRailCredit,
+  type SourceType,
+  type TransactionEventType,
+} from '@aljihu/contracts';
 import type { Step, TransactionDocument } from '../../database/paymentCollections';
 import type { LedgerAccount, Posting } from '../../ledger/LedgerEntry';
 import { moveAmount } from '../../ledger/postings';
@@ -111,6 +116,7 @@ export function completeStep(
   }
   change.transaction.sessionId = sessionId;
   completeFulfillment(change);
+  change.transaction.isTokenPending = isPowerTokenStep(change.transaction, step);
   if (power) {
     recordPowerDelivery(change, power);
   }
