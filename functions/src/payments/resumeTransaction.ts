@@ -25,16 +25,21 @@ export async function resumeTransaction(
 ): Promise<TransactionCommit> {
   let commit = firstCommit;
   let notifyPayer: Notifier | undefined;
-  await sendNotifications(dependencies, commit);
+  // Notifications run in order and concurrently with the steps, so a slow push delays no send.
+  let notifications = sendNotifications(dependencies, commit);
   for (let request = findClaimedRequest(commit); request; request = findClaimedRequest(commit)) {
     // The push tokens are read while the partner works, which saves Result a round trip.
     notifyPayer ??= prepareNotifier(dependencies, commit.transaction.userId, 'payments');
     const report = await sendStep(dependencies, request);
-    commit = await commitStepReport(dependencies, commit.transaction, report);
-    await sendNotifications(dependencies, commit, notifyPayer);
+    const nextCommit = await commitStepReport(dependencies, commit.transaction, report);
+    notifications = notifications.then(() =>
+      sendNotifications(dependencies, nextCommit, notifyPayer),
+    );
+    commit = nextCommit;
   }
   if (commit.transaction.nextPollAt !== firstCommit.before?.nextPollAt) {
     await scheduleNextPoll(dependencies, commit.transaction);
   }
+  await notifications;
   return commit;
 }

@@ -1,4 +1,4 @@
-import { MINUTE_MS, formatPowerToken } from '@aljihu/contracts';
+import { formatPowerToken, MINUTE_MS } from '@aljihu/contracts';
 import { registerPushToken } from '@aljihu/dev/harness/builders/access';
 import {
   buyPower,
@@ -124,4 +124,20 @@ test('failures of push, APNs and SMS do not affect the payment', async () => {
 
   expect(transaction.status).toBe('success');
   expect(backend.logger.entries.filter(({ level }) => level === 'warn')).toHaveLength(3);
+});
+
+test('an unanswered Live Activity update does not delay the next step', async () => {
+  const { backend, sandbox, user } = await startPaymentTest({ cardOutcome: 'pendingAfterFee' });
+  const { id } = await sendTransfer(user);
+  await user.client.registerLiveActivity({ transactionId: id, activityToken: ACTIVITY_TOKEN });
+  await sandbox.settleOperation(user.cardNumber);
+  const sendOperation = vi.spyOn(backend.partner.money, 'sendOperation');
+  // An update that times out before the transfer is sent rejects, which logs a warning.
+  backend.pushSender.updateLiveActivity = () =>
+    vi.waitFor(() => expect(sendOperation).toHaveBeenCalled());
+
+  await backend.deliverWebhooks();
+
+  expect(sendOperation).toHaveBeenCalledOnce();
+  expect(backend.logger.entries).toEqual([]);
 });
