@@ -13,10 +13,14 @@ export const accountNumberSchema = z.string().regex(/^\d{10}$/);
 export const languageSchema = z.enum(LANGUAGES);
 export const emptySchema = z.object({});
 
+// A text field's length limit can cut an emoji in half, and Firestore refuses the remainder.
+const LONE_SURROGATES = /\p{Surrogate}/gu;
+
 /** Text that a person typed: trimmed, at most maxLength characters, and with no card number. */
 export function createFreeTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
+    .overwrite((text) => text.replace(LONE_SURROGATES, ''))
     .trim()
     .max(maxLength, { abort: true })
     .refine((text) => !containsCardNumber(text), 'must not contain a card number');

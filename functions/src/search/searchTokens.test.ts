@@ -48,3 +48,7 @@ test('a word beyond the token length matches itself', () => {
 
   expect(buildSearchTokens([word])).toEqual(expect.arrayContaining(getQueryTokens(word)));
 });
+
+test('no prefix ends inside a surrogate pair', () => {
+  expect(buildSearchTokens(['𞤣𞤤'])).toEqual(['𞤣', '𞤣𞤤']);
+});

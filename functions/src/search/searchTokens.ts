@@ -8,11 +8,12 @@ function splitWords(text: string): string[] {
   const words = normalizeSearchText(text)
     .replace(/['’ʼ]/g, '')
     .match(/[\p{L}\p{N}]+/gu);
-  return (words ?? []).map((word) => word.slice(0, MAX_TOKEN_LENGTH));
+  return (words ?? []).map((word) => [...word].slice(0, MAX_TOKEN_LENGTH).join(''));
 }
 
+/** It splits at code points, because Firestore refuses a string with half of a surrogate pair. */
 function listPrefixes(word: string): string[] {
-  return Array.from(word, (_, index) => word.slice(0, index + 1));
+  return [...word].map((_, index, characters) => characters.slice(0, index + 1).join(''));
 }
 
 /** An amount has no prefixes, so that a search for 2000 does not find 20000. */

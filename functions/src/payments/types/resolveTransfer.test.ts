@@ -67,3 +67,15 @@ test.each([
     fee_income: feeKobo,
   });
 });
+
+test.each([
+  ['Adlam letters', '𞤀𞤣𞤤𞤢𞤥', '𞤀𞤣𞤤𞤢𞤥'],
+  ['an emoji that a length limit cut in half', 'Rent \uD83D', 'Rent'],
+])('a note with %s is stored', async (_description, note, expectedNote) => {
+  const { user } = await startPaymentTest();
+
+  expect(await sendTransfer(user, { note })).toMatchObject({
+    status: 'success',
+    note: expectedNote,
+  });
+});
