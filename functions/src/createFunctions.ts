@@ -5,15 +5,17 @@ import { onTaskDispatched } from 'firebase-functions/tasks';
 import { dispatchPartnerRequest } from './api/dispatchPartnerRequest';
 import { handleCallableRequest } from './api/handleCallableRequest';
 import { cancelAbandonedCardForms } from './cards/cancelAbandonedCardForms';
+import { terminateRemovedCards } from './cards/terminateRemovedCards';
 import type { Dependencies } from './dependencies';
 import { reconcileLedger } from './ledger/reconcileLedger';
 import { memoizeResult } from './memoizeResult';
 import { pollOverdueTransactions } from './payments/pollOverdueTransactions';
 import { pollTransaction } from './payments/pollTransaction';
 import type { PollTask } from './tasks/createCloudTasksScheduler';
+import { pollPendingIdentityChecks } from './verification/pollPendingIdentityChecks';
 
 export type ScheduledJobName =
-  'pollOverdueTransactions' | 'reconcileLedger' | 'cancelAbandonedCardForms';
+  'pollOverdueTransactions' | 'reconcileLedger' | 'retryPartnerRequests';
 
 type DeployedFunctions = Record<
   CallableName | 'handlePartnerRequest' | 'pollTransaction',
@@ -64,10 +66,14 @@ export function createFunctions(
       await pollOverdueTransactions(getDependencies());
     }),
 
-    cancelAbandonedCardForms: onSchedule(
-      { ...options, schedule: '0 * * * *', timeoutSeconds: 540 },
+    retryPartnerRequests: onSchedule(
+      { ...options, schedule: '*/10 * * * *', timeoutSeconds: 540 },
       async () => {
-        await cancelAbandonedCardForms(getDependencies());
+        await Promise.all([
+          cancelAbandonedCardForms(getDependencies()),
+          terminateRemovedCards(getDependencies()),
+          pollPendingIdentityChecks(getDependencies()),
+        ]);
       },
     ),
 

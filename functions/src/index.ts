@@ -68,7 +68,7 @@ export const {
   pollTransaction,
   pollOverdueTransactions,
   reconcileLedger,
-  cancelAbandonedCardForms,
+  retryPartnerRequests,
 } = createFunctions(createProductionDependencies, [
   partnerSecretKey,
   partnerWebhookSecret,

@@ -1,7 +1,7 @@
 import type { WalletContext } from '../api/context';
 import type { CardDocument } from '../database/cardCollections';
 import type { PartnerCard } from '../partner/PaymentsPartner';
-import type { Settings } from '../settings/defaultSettings';
+import type { Settings } from '../settings/settingsSchema';
 import { getTierCardLimits } from './cardLimitRules';
 
 type KindSpecificField = 'id' | 'kind' | 'status' | 'bankName' | 'fingerprint' | 'feeTransactionId';
@@ -22,6 +22,7 @@ export function buildNewCardFields(
     nickname: null,
     frozen: false,
     openDisputeIds: [],
+    isTerminationPending: false,
     ...getTierCardLimits(settings.basicTier),
     addedAt: clock.now(),
   };

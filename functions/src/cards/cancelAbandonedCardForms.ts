@@ -1,8 +1,7 @@
 import type { CardFormDocument } from '../database/cardCollections';
+import { visitDocuments } from '../database/visitDocuments';
 import type { Dependencies } from '../dependencies';
 import { closeCardForm } from './closeCardForm';
-
-const PAGE_SIZE = 20;
 
 async function cancelFormIfAbandoned(
   dependencies: Dependencies,
@@ -18,14 +17,6 @@ async function cancelFormIfAbandoned(
 export async function cancelAbandonedCardForms(dependencies: Dependencies): Promise<void> {
   const query = dependencies.database.cardForms
     .where('cancelDueAt', '<=', dependencies.clock.now())
-    .orderBy('cancelDueAt')
-    .limit(PAGE_SIZE);
-
-  let page = await query.get();
-  while (!page.empty) {
-    await Promise.all(
-      page.docs.map((snapshot) => cancelFormIfAbandoned(dependencies, snapshot.data())),
-    );
-    page = await query.startAfter(page.docs.at(-1)).get();
-  }
+    .orderBy('cancelDueAt');
+  await visitDocuments(query, (form) => cancelFormIfAbandoned(dependencies, form));
 }

@@ -7,8 +7,8 @@ import {
 } from '@aljihu/contracts';
 import type { WalletContext } from '../api/context';
 import { loadDocuments } from '../database/loadDocuments';
-import type { TierLimits } from '../settings/defaultSettings';
 import { applySettingsDefaults, getSettingsReference } from '../settings/loadSettings';
+import type { TierLimits } from '../settings/settingsSchema';
 
 export function getTierCardLimits(tier: TierLimits): CardLimits {
   return { perTxnLimitKobo: tier.perPaymentLimitKobo, dailyLimitKobo: tier.dailyLimitKobo };

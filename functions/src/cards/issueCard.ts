@@ -74,6 +74,7 @@ export async function issueCard(
   } catch (error) {
     // A concurrent request reached the maximum count after the partner issued this card.
     if (error instanceof ApiError) {
+      await database.cards.doc(id).set({ ...card, status: 'removed', isTerminationPending: true });
       await terminateIssuedCard(context, card);
     }
     throw error;

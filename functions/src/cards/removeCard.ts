@@ -10,9 +10,9 @@ export async function removeCard(
 ): Promise<OperationOutput<'removeCard'>> {
   const card = await updateCard(context, cardId, (currentCard) => {
     assertNoOpenDispute(currentCard);
-    return { status: 'removed' };
+    return { status: 'removed', isTerminationPending: currentCard.kind === 'issued' };
   });
-  if (card.kind === 'issued') {
+  if (card.isTerminationPending) {
     await terminateIssuedCard(context, card);
   }
   return { cardId };

@@ -2,14 +2,15 @@ import { formatError } from '../api/formatError';
 import type { CardDocument } from '../database/cardCollections';
 import type { Dependencies } from '../dependencies';
 
-/** Never rejects: authorizeCardSpend declines an inactive card even if the partner keeps it. */
+/** It never rejects: terminateRemovedCards retries, and authorizeCardSpend declines until then. */
 export async function terminateIssuedCard(
-  { partner, logger }: Dependencies,
+  { database, partner, logger }: Dependencies,
   card: CardDocument,
 ): Promise<void> {
   try {
     await partner.issuedCards.terminateCard(card.partnerToken);
+    await database.cards.doc(card.id).update({ isTerminationPending: false });
   } catch (error) {
-    logger.error('card termination failed', { cardId: card.id, error: formatError(error) });
+    logger.warn('card termination failed', { cardId: card.id, error: formatError(error) });
   }
 }

@@ -14,6 +14,8 @@ export interface CardDocument extends Card {
   fingerprint: string | null;
   /** Null for an issued card. */
   feeTransactionId: string | null;
+  /** True from the removal of an issued card until the partner confirms its termination. */
+  isTerminationPending: boolean;
 }
 
 /** A funding card has the id of the form that tokenized it, so one form yields at most one card. */

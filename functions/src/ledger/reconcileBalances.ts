@@ -3,8 +3,8 @@ import {
   type Query,
   type Transaction as FirestoreTransaction,
 } from 'firebase-admin/firestore';
-import { iteratePages } from '../database/iteratePages';
 import type { LedgerEntryDocument } from '../database/paymentCollections';
+import { visitDocuments } from '../database/visitDocuments';
 import type { Dependencies } from '../dependencies';
 import { loadWallet } from '../payments/loadWallet';
 import { sumPostings } from './postings';
@@ -77,10 +77,8 @@ export async function reconcileBalances(
 ): Promise<void> {
   const { ledgerEntries, users } = dependencies.database;
   const newEntries = ledgerEntries.where('createdAt', '>=', entriesCreatedSince);
-  for await (const entries of iteratePages(newEntries.orderBy('createdAt'))) {
-    await Promise.all(entries.map((entry) => reconcileEntry(dependencies, entry)));
-  }
-  for await (const page of iteratePages(users)) {
-    await Promise.all(page.map((user) => reconcileUser(dependencies, user.id)));
-  }
+  await visitDocuments(newEntries.orderBy('createdAt'), (entry) =>
+    reconcileEntry(dependencies, entry),
+  );
+  await visitDocuments(users, (user) => reconcileUser(dependencies, user.id));
 }

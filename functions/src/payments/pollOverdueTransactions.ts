@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@aljihu/contracts';
-import { iteratePages } from '../database/iteratePages';
+import { visitDocuments } from '../database/visitDocuments';
 import type { Dependencies } from '../dependencies';
 import { scheduleNextPoll } from './scheduleNextPoll';
 
@@ -12,7 +12,5 @@ export async function pollOverdueTransactions(dependencies: Dependencies): Promi
   const overdueQuery = database.transactions
     .where('nextPollAt', '<=', clock.now() - OVERDUE_AFTER_MS)
     .orderBy('nextPollAt');
-  for await (const transactions of iteratePages(overdueQuery)) {
-    await Promise.all(transactions.map((overdue) => scheduleNextPoll(dependencies, overdue)));
-  }
+  await visitDocuments(overdueQuery, (transaction) => scheduleNextPoll(dependencies, transaction));
 }

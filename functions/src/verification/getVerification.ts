@@ -3,7 +3,7 @@ import type { WalletContext } from '../api/context';
 import { pollIdentityCheck } from './pollIdentityCheck';
 import { describeVerification, loadVerificationState } from './verificationState';
 
-/** Queries the partner while a check is pending, so a lost webhook cannot leave it pending. */
+/** Queries the partner while a check is pending, so the screen does not depend on the webhook. */
 export async function getVerification(
   context: WalletContext,
 ): Promise<OperationOutput<'getVerification'>> {
@@ -12,6 +12,6 @@ export async function getVerification(
   if (!state.verification?.pendingReference) {
     return describeVerification(state, clock.now());
   }
-  await pollIdentityCheck(context, state.verification, state.verification.pendingReference);
+  await pollIdentityCheck(context, state.verification);
   return describeVerification(await loadVerificationState(database, userId), clock.now());
 }

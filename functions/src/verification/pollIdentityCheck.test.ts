@@ -4,6 +4,7 @@ import { submitVerification } from '@aljihu/dev/harness/builders/cards';
 import { startTestBackend } from '@aljihu/dev/harness/startTestBackend';
 import { createBvn } from '@aljihu/dev/sandbox/testData';
 import { expect, test } from 'vitest';
+import { pollPendingIdentityChecks } from './pollPendingIdentityChecks';
 
 async function createPendingCheck() {
   const backend = await startTestBackend();
@@ -34,6 +35,26 @@ test('getVerification applies a result whose webhook was lost', async () => {
   await backend.sandbox.settleIdentityCheck(bvn);
 
   expect(await user.client.getVerification({})).toMatchObject({ kycStatus: 'verified' });
+});
+
+test('the scheduled job pushes a result whose webhook was lost', async () => {
+  const { backend, bvn } = await createPendingCheck();
+  await backend.sandbox.settleIdentityCheck(bvn);
+
+  await pollPendingIdentityChecks(backend);
+
+  expect(backend.pushSender.pushes).toMatchObject([{ title: 'You are verified' }]);
+});
+
+test('the next run of the job repeats a query that failed', async () => {
+  const { backend, user, bvn } = await createPendingCheck();
+  await backend.sandbox.settleIdentityCheck(bvn);
+  await backend.sandbox.injectFault({ call: 'getCheck', effect: 'server_error' });
+  await pollPendingIdentityChecks(backend);
+
+  await pollPendingIdentityChecks(backend);
+
+  expect((await user.client.getProfile({})).profile.kycStatus).toBe('verified');
 });
 
 test('time alone does not fail a check that the partner accepted', async () => {

@@ -1,6 +1,6 @@
 import { startTestBackend } from '@aljihu/dev/harness/startTestBackend';
 import { expect, test } from 'vitest';
-import { iteratePages } from './iteratePages';
+import { visitDocuments } from './visitDocuments';
 
 test('yields each document once across pages', async () => {
   const { database } = await startTestBackend();
@@ -12,9 +12,9 @@ test('yields each document once across pages', async () => {
   await batch.commit();
 
   const balances = [];
-  for await (const rails of iteratePages(database.rails.orderBy('balanceKobo'))) {
-    balances.push(...rails.map(({ balanceKobo }) => balanceKobo));
-  }
+  await visitDocuments(database.rails.orderBy('balanceKobo'), async ({ balanceKobo }) => {
+    balances.push(balanceKobo);
+  });
 
   expect(balances).toEqual(expectedBalances);
 });
