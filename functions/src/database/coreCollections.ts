@@ -1,5 +1,5 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import type { Settings } from '../settings/defaultSettings';
+import type { SettingsDocument } from '../settings/settingsSchema';
 import { getCollection, type Collection } from './getCollection';
 
 interface RateLimitDocument {
@@ -13,7 +13,7 @@ interface UsedRequestIdDocument {
 }
 
 export interface CoreCollections {
-  settings: Collection<Partial<Settings>>;
+  settings: Collection<SettingsDocument>;
   rateLimits: Collection<RateLimitDocument>;
   usedRequestIds: Collection<UsedRequestIdDocument>;
 }

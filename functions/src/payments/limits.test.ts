@@ -12,13 +12,10 @@ import {
 } from '@aljihu/dev/harness/builders/payments';
 import { createAccountNumber } from '@aljihu/dev/sandbox/testData';
 import { describe, expect, test } from 'vitest';
-import { DEFAULT_SETTINGS } from '../settings/defaultSettings';
 import { collectOutcomes, runFiveTimes } from './testing/runConcurrently';
 import { startPaymentTest, type PaymentTest } from './testing/startPaymentTest';
 
-const SMALL_RAIL_SETTINGS = {
-  basicTier: { ...DEFAULT_SETTINGS.basicTier, maxRailBalanceKobo: 500_000 },
-};
+const SMALL_RAIL_SETTINGS = { basicTier: { maxRailBalanceKobo: 500_000 } };
 
 async function fetchRemainingKobo({ client }: PaymentTest['user']) {
   const { maxAmountKobo, sources } = await client.getPaymentOptions({ type: 'transfer' });

@@ -9,7 +9,7 @@ import {
 } from '@aljihu/contracts';
 import type { DeviceDocument } from '../database/accessCollections';
 import { getRestrictionEnd } from '../devices/assertDeviceUnrestricted';
-import type { Settings, TierLimits } from '../settings/defaultSettings';
+import type { Settings, TierLimits } from '../settings/settingsSchema';
 import type { Payer } from './loadWallet';
 
 interface Limit {

@@ -11,8 +11,8 @@ import type {
 } from '../database/paymentCollections';
 import type { Dependencies } from '../dependencies';
 import { applyPointsAccountDefaults } from '../points/pointsRules';
-import type { Settings } from '../settings/defaultSettings';
 import { applySettingsDefaults, getSettingsReference } from '../settings/loadSettings';
+import type { Settings } from '../settings/settingsSchema';
 
 /** A Firestore instance or a Firestore transaction. */
 type DocumentReader = Parameters<typeof loadDocuments>[0];

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { DEFAULT_SETTINGS } from '../settings/defaultSettings';
+import { applySettingsDefaults } from '../settings/loadSettings';
 import { computeCashbackPoints } from './pointsRules';
 
 test.each([
@@ -12,11 +12,11 @@ test.each([
   ['transfer', 5_000_000, 0],
   ['top_up', 5_000_000, 0],
 ] as const)('%s of amountKobo %i earns %i points', (type, amountKobo, expected) => {
-  expect(computeCashbackPoints(DEFAULT_SETTINGS, { type, amountKobo })).toBe(expected);
+  expect(computeCashbackPoints(applySettingsDefaults({}), { type, amountKobo })).toBe(expected);
 });
 
 test('the value of cashback does not depend on pointValueKobo', () => {
-  const settings = { ...DEFAULT_SETTINGS, pointValueKobo: 50 };
+  const settings = applySettingsDefaults({ pointValueKobo: 50 });
 
   expect(computeCashbackPoints(settings, { type: 'airtime', amountKobo: 50_000 })).toBe(10);
 });

@@ -1,6 +1,6 @@
 import { ApiError, type Payment, type TransactionType } from '@aljihu/contracts';
 import type { PointsAccountDocument } from '../database/paymentCollections';
-import type { Settings } from '../settings/defaultSettings';
+import type { Settings } from '../settings/settingsSchema';
 
 const BASIS_POINTS_PER_UNIT = 10_000;
 

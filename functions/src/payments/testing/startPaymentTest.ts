@@ -4,8 +4,8 @@ import type { InProcessBackend } from '@aljihu/dev/harness/startInProcessBackend
 import { startTestBackend } from '@aljihu/dev/harness/startTestBackend';
 import type { SandboxClient } from '@aljihu/dev/sandbox/sandboxClient';
 import { createCardNumber, type CardOutcome } from '@aljihu/dev/sandbox/testData';
-import type { Settings } from '../../settings/defaultSettings';
 import { getSettingsReference } from '../../settings/loadSettings';
+import type { Settings } from '../../settings/settingsSchema';
 
 export interface PaymentTest {
   backend: InProcessBackend;

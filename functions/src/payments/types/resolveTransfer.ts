@@ -1,7 +1,7 @@
 import { ApiError, type PaymentRequest } from '@aljihu/contracts';
 import { loadBanks } from '../../catalog/loadCatalog';
 import type { Dependencies } from '../../dependencies';
-import type { Settings } from '../../settings/defaultSettings';
+import type { Settings } from '../../settings/settingsSchema';
 import { buildPayment } from '../buildPayment';
 import type { Payer } from '../loadWallet';
 import type { ResolvedPayment } from './ResolvedPayment';
