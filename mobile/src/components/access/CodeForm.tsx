@@ -3,8 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConnectionError } from '../../platform/ConnectionError';
 import { hasErrorCode } from '../../services/hasErrorCode';
-import { Button, CodeField, ErrorNotice, Notice, Screen, useToast } from '../ui';
-import { Introduction } from './Introduction';
+import { Button, CodeField, ErrorNotice, Introduction, Notice, Screen, useToast } from '../ui';
 import { ResendCodeButton } from './ResendCodeButton';
 
 interface RequestState {

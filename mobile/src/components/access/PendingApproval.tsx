@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDateFormats } from '../../i18n/useDateFormats';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRequestRecoveryCode } from '../../queries/recovery';
-import { Badge, ListGroup, ListRow, Row, Section, useToast } from '../ui';
-import { Introduction } from './Introduction';
+import { Badge, Introduction, ListGroup, ListRow, Row, Section, useToast } from '../ui';
 import { RequestCode } from './RequestCode';
 
 interface PendingApprovalProps {

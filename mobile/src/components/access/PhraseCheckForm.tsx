@@ -2,8 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { splitPhraseWords, type NewRecoveryPhrase } from '../../services/recoveryPhrase';
-import { Button, ErrorNotice, Screen, SecretContent, TextField } from '../ui';
-import { Introduction } from './Introduction';
+import { Button, ErrorNotice, Introduction, Screen, SecretContent, TextField } from '../ui';
 import { PHRASE_INPUT_PROPS } from './PhraseField';
 import { FINISH_SETUP_ACTION, useSaveRecoveryMethod } from './useSaveRecoveryMethod';
 

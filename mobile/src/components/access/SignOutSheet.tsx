@@ -10,7 +10,7 @@ interface SignOutSheetProps {
 
 export function SignOutSheet({ isOpen, onClose }: SignOutSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { mutate: signOut, error, isPending } = useSignOut();
+  const { mutate: signOut, isPending } = useSignOut();
   return (
     <ConfirmSheet
       isOpen={isOpen}
@@ -18,8 +18,8 @@ export function SignOutSheet({ isOpen, onClose }: SignOutSheetProps): ReactNode 
       message={t('access.signOut.message')}
       confirmLabel={t('access.signOut.confirm')}
       isDestructive
+      requiresNetwork={false}
       isLoading={isPending}
-      error={error}
       onConfirm={signOut}
       onClose={onClose}
     />

@@ -14,6 +14,7 @@ import {
   NextPageFooter,
   QueryState,
   SkeletonRows,
+  useLoadNextPage,
   usePullToRefresh,
   useTheme,
 } from '../ui';
@@ -55,6 +56,7 @@ export const ActivityList = memo(function ActivityList(props: ActivityListProps)
   const isOnline = useIsOnline();
   const listRef = useRef<FlashListRef<ActivityItem>>(null);
   const query = useActivity(filters, useIsFocused());
+  const loadNextPage = useLoadNextPage(query);
   const dropLaterPages = useDropLaterPages(filters);
   const refreshControl = usePullToRefresh(() => {
     dropLaterPages();
@@ -72,12 +74,6 @@ export const ActivityList = memo(function ActivityList(props: ActivityListProps)
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filters]);
-
-  function loadNextPage(): void {
-    if (isOnline && query.hasNextPage && !query.isFetching) {
-      void query.fetchNextPage();
-    }
-  }
 
   function renderItem({ item }: { item: ActivityItem }): ReactElement {
     if (typeof item === 'string') {

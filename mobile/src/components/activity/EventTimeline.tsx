@@ -2,8 +2,7 @@ import type { Transaction, TransactionEventType } from '@aljihu/contracts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDateFormats } from '../../i18n/useDateFormats';
-import type { StatusTone } from '../ui';
-import { Timeline } from './Timeline';
+import { Timeline, type StatusTone } from '../ui';
 
 interface EventTimelineProps {
   transaction: Transaction;

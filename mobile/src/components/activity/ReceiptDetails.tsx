@@ -2,7 +2,7 @@ import { formatNaira, type Transaction } from '@aljihu/contracts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDateFormats } from '../../i18n/useDateFormats';
-import { DetailRow, Divider, Icon, ListGroup, ListRow, Surface, useCopyText } from '../ui';
+import { CopyRow, DetailRow, Divider, ListGroup, Surface } from '../ui';
 import { listFundingFields, listPayeeFields, listReferenceFields } from './receiptFields';
 
 interface ReceiptDetailsProps {
@@ -12,7 +12,6 @@ interface ReceiptDetailsProps {
 export function ReceiptDetails({ transaction }: ReceiptDetailsProps): ReactNode {
   const { t } = useTranslation();
   const dateFormats = useDateFormats();
-  const copyText = useCopyText();
   return (
     <>
       <Surface>
@@ -31,13 +30,11 @@ export function ReceiptDetails({ transaction }: ReceiptDetailsProps): ReactNode 
       </Surface>
       <ListGroup>
         {listReferenceFields(transaction, t).map(({ label, value }) => (
-          <ListRow
+          <CopyRow
             key={label}
-            title={label}
-            subtitle={value}
-            accessibilityLabel={`${t('activity.receipt.copyField', { label })}, ${value}`}
-            trailing={<Icon name="copy-outline" color="accent" />}
-            onPress={() => copyText(value)}
+            label={label}
+            value={value}
+            actionLabel={t('activity.receipt.copyField', { label })}
           />
         ))}
       </ListGroup>

@@ -11,15 +11,14 @@ interface ReceiptSummaryProps {
 }
 
 export function ReceiptSummary({ transaction }: ReceiptSummaryProps): ReactNode {
-  const { describeFailure, describeMoneyLocation } = useTransactionText();
-  const sentences = [describeFailure(transaction), describeMoneyLocation(transaction)];
+  const { describeOutcome } = useTransactionText();
   return (
     <Column gap="sm" align="center" accessible aria-live="polite">
       <IconCircle {...TYPE_APPEARANCE[transaction.type]} size={sizes.button} />
       <Amount amountKobo={transaction.amountKobo} />
       <StatusBadge transaction={transaction} />
       <Text color="textSecondary" align="center">
-        {sentences.filter(Boolean).join(' ')}
+        {describeOutcome(transaction)}
       </Text>
     </Column>
   );

@@ -23,6 +23,8 @@ interface TransactionText {
   /** One sentence that says where the money is now. */
   describeMoneyLocation: (transaction: Transaction) => string;
   describeFailure: (transaction: Transaction) => string | null;
+  /** Why it failed, if it did, and then where the money is. */
+  describeOutcome: (transaction: Transaction) => string;
   describeRefund: (transaction: Transaction) => string | null;
 }
 
@@ -58,16 +60,21 @@ export function createTransactionText(t: TFunction): TransactionText {
     return t(`activity.locations.${location}`, { ...values, amount });
   }
 
+  function describeFailure({ failureReason }: Transaction): string | null {
+    return failureReason && t(`activity.failures.${failureReason}`);
+  }
+
   return {
     getTypeLabel,
     getTitle,
     describeMoneyLocation,
+    describeFailure,
     getStatusLabel: ({ status, isDelayed }) =>
       t(`activity.statuses.${isDelayed ? 'delayed' : status}`),
     formatSource: ({ sourceType, card }) =>
       card ? formatCardLabel(card) : t(`activity.sources.${sourceType}`),
-    describeFailure: ({ failureReason }) =>
-      failureReason && t(`activity.failures.${failureReason}`),
+    describeOutcome: (transaction) =>
+      [describeFailure(transaction), describeMoneyLocation(transaction)].filter(Boolean).join(' '),
     describeRefund: ({ refund }) =>
       refund &&
       t(`activity.refunds.${refund.status === 'pending' ? 'pending' : refund.destination}`),

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { PowerToken } from '../activity/PowerToken';
-import { TransactionRow } from '../activity/TransactionRow';
+import { TransactionGroup } from '../activity/TransactionGroup';
 import { useTransactionText } from '../activity/useTransactionText';
-import { FadeIn, ListGroup, Text } from '../ui';
+import { FadeIn, Text } from '../ui';
 import { Bubble } from './Bubble';
 import { DraftCard } from './DraftCard';
 import { SavedItemCard } from './SavedItemCard';
@@ -33,13 +33,7 @@ export function ReplyMessage({ reply }: ReplyMessageProps): ReactNode {
         ) : (
           <DraftCard draft={item} />
         ))}
-      {transactions.length > 0 && (
-        <ListGroup>
-          {transactions.map((transaction) => (
-            <TransactionRow key={transaction.id} transaction={transaction} />
-          ))}
-        </ListGroup>
-      )}
+      {transactions.length > 0 && <TransactionGroup transactions={transactions} />}
       {/* A reply never changes, so a pending token is followed on its receipt. */}
       {subject && !subject.isTokenPending && <PowerToken transaction={subject} />}
     </FadeIn>

@@ -20,8 +20,8 @@ import {
   Surface,
   Text,
   useToast,
+  type RefreshHandler,
 } from '../ui';
-import type { RefreshHandler } from '../ui/usePullToRefresh';
 import { UsageMeter } from './UsageMeter';
 import { useCardLimitsForm } from './useCardLimitsForm';
 

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeeResolution } from '../../queries/addCard';
-import { Button } from '../ui';
+import { Button, OutcomeMessage } from '../ui';
 import { FeeResult } from './FeeResult';
-import { OutcomeMessage } from './OutcomeMessage';
 
 interface FeeResolutionProps {
   formId: string;

@@ -6,8 +6,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useLiveTransaction } from '../../queries/liveTransaction';
 import { ChallengeActions } from '../activity/ChallengeActions';
 import { useTransactionText } from '../activity/useTransactionText';
-import { Button, QueryState, useToast } from '../ui';
-import { OutcomeMessage } from './OutcomeMessage';
+import { Button, OutcomeMessage, QueryState, useToast } from '../ui';
 
 interface FeeResultProps {
   transactionId: string;
@@ -27,7 +26,7 @@ export function FeeResult({ transactionId, onRestart }: FeeResultProps): ReactNo
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const { showSuccess } = useToast();
-  const { describeFailure, describeMoneyLocation } = useTransactionText();
+  const { describeOutcome } = useTransactionText();
   const query = useLiveTransaction(transactionId);
   const isAdded = query.data?.status === 'success';
 
@@ -43,14 +42,9 @@ export function FeeResult({ transactionId, onRestart }: FeeResultProps): ReactNo
 
   function renderOutcome(transaction: Transaction): ReactNode {
     const { tone, titleKey } = OUTCOMES[transaction.status];
-    const sentences = [describeFailure(transaction), describeMoneyLocation(transaction)];
     return (
       <>
-        <OutcomeMessage
-          tone={tone}
-          title={t(titleKey)}
-          message={sentences.filter(Boolean).join(' ')}
-        />
+        <OutcomeMessage tone={tone} title={t(titleKey)} message={describeOutcome(transaction)} />
         <ChallengeActions transaction={transaction} />
         {tone === 'pending' && transaction.challengeUrl === null && (
           <Button

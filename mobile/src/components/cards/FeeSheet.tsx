@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AddCardFlow } from '../../queries/addCard';
-import { formatAmountText } from '../payments/useAmountInput';
-import { Button, Column, ErrorNotice, Sheet, Text } from '../ui';
-import { FactRow } from './FactRow';
+import { formatAmountText } from '../payments/formatAmountText';
+import { Button, Column, ErrorNotice, FactRow, Sheet, Text } from '../ui';
 
 interface FeeSheetProps {
   isOpen: boolean;

@@ -10,7 +10,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CardLimitsSummary } from '../../queries/cardLimits';
 import type { ParsedField } from '../access/useParsedField';
-import { formatAmountText } from '../payments/useAmountInput';
+import { formatAmountText } from '../payments/formatAmountText';
 
 interface CardLimitsForm {
   hasChanges: boolean;

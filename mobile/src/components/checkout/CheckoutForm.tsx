@@ -5,11 +5,11 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useCheckout } from '../../queries/paymentOptions';
 import { useTransaction } from '../../queries/transactions';
 import { hasErrorCode } from '../../services/hasErrorCode';
+import { STATUS_APPEARANCE } from '../activity/statusAppearance';
 import { useTransactionText } from '../activity/useTransactionText';
 import { ContinueButton } from '../payments/ContinueButton';
 import { SourceField } from '../payments/SourceField';
 import { useSourceChoice } from '../payments/useSourceChoice';
-import { STATUS_TONES } from '../result/statusTones';
 import { Notice, QueryState, Screen } from '../ui';
 import { CheckoutProblem } from './CheckoutProblem';
 import { MerchantCard } from './MerchantCard';
@@ -25,7 +25,7 @@ function OwnPayment({ initialTransaction }: { initialTransaction: Transaction })
   const { data: transaction = initialTransaction } = useTransaction(initialTransaction.id);
   return (
     <Notice
-      tone={STATUS_TONES[transaction.status]}
+      tone={STATUS_APPEARANCE[transaction.status].tone}
       title={t('payments.checkout.ownPayment', { status: getStatusLabel(transaction) })}
       message={describeMoneyLocation(transaction)}
       action={{

@@ -12,12 +12,12 @@ import {
   GradientSurface,
   Icon,
   IconButton,
+  PocketStitching,
   Row,
   SpringPressable,
   Text,
   useTheme,
 } from '../ui';
-import { PocketStitching } from './PocketStitching';
 
 interface BalanceCardProps {
   balances: Balances;

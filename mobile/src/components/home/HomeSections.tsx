@@ -1,23 +1,13 @@
-import type { HomeSummary, Transaction } from '@aljihu/contracts';
+import type { HomeSummary } from '@aljihu/contracts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
-import { TransactionRow } from '../activity/TransactionRow';
+import { TransactionGroup } from '../activity/TransactionGroup';
 import { ListGroup, ListRow, Section } from '../ui';
 import { RepeatChips } from './RepeatChips';
 
 interface HomeSectionsProps {
   home: HomeSummary;
-}
-
-function TransactionGroup({ transactions }: { transactions: Transaction[] }): ReactNode {
-  return (
-    <ListGroup>
-      {transactions.map((transaction) => (
-        <TransactionRow key={transaction.id} transaction={transaction} />
-      ))}
-    </ListGroup>
-  );
 }
 
 /** Everything below the quick grid. */

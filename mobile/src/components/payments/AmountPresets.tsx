@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Row } from '../ui';
-import { formatAmountText } from './useAmountInput';
+import { formatAmountText } from './formatAmountText';
 
 interface AmountPresetsProps {
   presetsKobo: number[];

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { hasErrorCode } from '../../services/hasErrorCode';
 import { useIsOnline } from '../../store/deviceStatusStore';
 import { ErrorNotice, Notice, Row, Surface, Text, useTheme } from '../ui';
@@ -47,7 +47,7 @@ export function FieldQuery<Data>({
       <Surface accessible aria-live="polite">
         <Row>
           <ActivityIndicator color={colors.textSecondary} aria-hidden />
-          <Text color="textSecondary" style={{ flex: 1 }}>
+          <Text color="textSecondary" style={styles.label}>
             {loadingLabel ?? t('common.loading')}
           </Text>
         </Row>
@@ -68,3 +68,7 @@ export function FieldQuery<Data>({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  label: { flex: 1 },
+});

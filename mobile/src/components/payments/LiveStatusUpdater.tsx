@@ -1,13 +1,17 @@
 import { getPaymentProgress, type Transaction } from '@aljihu/contracts';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { usePlatform } from '../../platform/usePlatform';
-import { useRemoveLiveStatus, type LiveStatus } from '../../queries/liveStatuses';
+import { useRemoveLiveStatus } from '../../queries/liveStatuses';
 import { useLiveTransaction } from '../../queries/liveTransaction';
 import { usePermission } from '../../queries/permissions';
 import { useTransactionText } from '../activity/useTransactionText';
 
+interface LiveStatusUpdaterProps {
+  transactionId: string;
+}
+
 /** Keeps one payment's Lock Screen status current until it is final, whichever screen is open. */
-export function LiveStatusUpdater({ transactionId, isFinalAtStart }: LiveStatus): ReactNode {
+export function LiveStatusUpdater({ transactionId }: LiveStatusUpdaterProps): ReactNode {
   const { crashReporter, liveActivity } = usePlatform();
   const { getTypeLabel, getStatusLabel, describeMoneyLocation } = useTransactionText();
   const { status: permissionStatus, requestPermission } = usePermission('notifications');
@@ -18,17 +22,15 @@ export function LiveStatusUpdater({ transactionId, isFinalAtStart }: LiveStatus)
   const needsPermission = isWaiting && permissionStatus === 'undetermined';
 
   const publishStatus = useEffectEvent(async (transaction: Transaction) => {
-    const isFinal = transaction.status !== 'pending';
     const content = {
       transactionId,
       title: `${getTypeLabel(transaction.type)}: ${getStatusLabel(transaction)}`,
       subtitle: describeMoneyLocation(transaction),
       progress: getPaymentProgress(transaction),
     };
-    if (!isFinal || isFinalAtStart) {
+    if (transaction.status === 'pending') {
       await liveActivity.showStatus(content);
-    }
-    if (isFinal) {
+    } else {
       await liveActivity.endStatus(content);
       removeLiveStatus(transactionId);
     }

@@ -1,6 +1,7 @@
 import { formatNaira, parseNairaAmount, type PaymentOptions } from '@aljihu/contracts';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatAmountText } from './formatAmountText';
 import { useHasTypingPaused } from './useHasTypingPaused';
 
 export interface AmountInput {
@@ -18,11 +19,6 @@ export interface AmountInput {
 }
 
 type AmountLimits = Pick<PaymentOptions, 'minAmountKobo' | 'maxAmountKobo'>;
-
-/** Formats 200000 as `2,000`, and 102435 as `1,024.35`. */
-export function formatAmountText(amountKobo: number): string {
-  return formatNaira(amountKobo).replace(/^₦|\.00$/g, '');
-}
 
 /** An amount above maxAmountKobo stays valid, because Review's refusal says how to raise the limit. */
 export function useAmountInput(limits: AmountLimits | undefined): AmountInput {

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useAppNavigation } from '../../navigation/routes';
-import { PocketStitching } from '../home/PocketStitching';
-import { Amount, Button, GradientSurface, Sheet, Text } from '../ui';
+import { Amount, Button, GradientSurface, PocketStitching, Sheet, Text } from '../ui';
 import { RedeemForm } from './RedeemForm';
 
 interface PointsBalanceCardProps {

@@ -13,9 +13,10 @@ import {
   NextPageFooter,
   QueryState,
   Section,
+  useLoadNextPage,
   usePullToRefresh,
+  type RefreshHandler,
 } from '../ui';
-import type { RefreshHandler } from '../ui/usePullToRefresh';
 import { CashbackRates } from './CashbackRates';
 import { InviteCard } from './InviteCard';
 import { InviteCodeEntry } from './InviteCodeEntry';
@@ -39,13 +40,7 @@ export function PointsList({ summary, onRefresh }: PointsListProps): ReactNode {
   const [selectedSource, selectSource] = useState<PointsSource | null>(null);
   const entriesQuery = usePointsEntries(selectedSource, summary.firstPage);
   const refreshControl = usePullToRefresh(onRefresh);
-  const { data: entries = [], hasNextPage, isFetching, isError, fetchNextPage } = entriesQuery;
-
-  function loadNextPage(): void {
-    if (hasNextPage && !isFetching && !isError) {
-      void fetchNextPage();
-    }
-  }
+  const loadNextPage = useLoadNextPage(entriesQuery);
 
   const header = (
     <Column gap="lg" style={styles.header}>
@@ -77,7 +72,7 @@ export function PointsList({ summary, onRefresh }: PointsListProps): ReactNode {
 
   return (
     <FlashList
-      data={entries}
+      data={entriesQuery.data ?? []}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <PointsEntryRow entry={item} />}
       ItemSeparatorComponent={RowSeparator}

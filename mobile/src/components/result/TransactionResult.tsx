@@ -6,11 +6,11 @@ import { useLiveTransaction } from '../../queries/liveTransaction';
 import { usePermission } from '../../queries/permissions';
 import { EventTimeline } from '../activity/EventTimeline';
 import { PowerToken } from '../activity/PowerToken';
+import { STATUS_APPEARANCE } from '../activity/statusAppearance';
 import { useTransactionText } from '../activity/useTransactionText';
 import { Badge, Column, PermissionNotice, Section, Surface } from '../ui';
 import { ResultActions } from './ResultActions';
 import { ResultLayout } from './ResultLayout';
-import { STATUS_TONES } from './statusTones';
 
 interface TransactionResultProps {
   /** The server's first answer. Later versions replace it. */
@@ -28,7 +28,7 @@ export function TransactionResult({ initialTransaction }: TransactionResultProps
 
   return (
     <ResultLayout
-      tone={STATUS_TONES[status]}
+      tone={STATUS_APPEARANCE[status].tone}
       title={getStatusLabel(transaction)}
       amountKobo={amountKobo}
       moneyLocation={describeMoneyLocation(transaction)}

@@ -11,7 +11,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { hasErrorCode } from '../../services/hasErrorCode';
 import { NameForm } from '../access/NameForm';
 import { OtherSources } from '../payments/OtherSources';
-import { EmptyState, Text, type Button } from '../ui';
+import { EmptyState, Introduction, type Button } from '../ui';
 import { getRemedy } from './getRemedy';
 
 interface QuoteRefusalProps {
@@ -56,10 +56,10 @@ export function QuoteRefusal({ error, request, renewQuote }: QuoteRefusalProps):
   if (hasErrorCode(error, 'sender_name_required')) {
     return (
       <>
-        <Text variant="headline" accessibilityRole="header">
-          {t('payments.review.senderTitle')}
-        </Text>
-        <Text color="textSecondary">{t('payments.review.senderMessage')}</Text>
+        <Introduction
+          heading={t('payments.review.senderTitle')}
+          message={t('payments.review.senderMessage')}
+        />
         <NameForm currentName={null} onSaved={() => renewQuote()} />
       </>
     );

@@ -2,8 +2,7 @@ import type { Dispute } from '@aljihu/contracts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDateFormats } from '../../i18n/useDateFormats';
-import { Timeline } from '../activity/Timeline';
-import { Section, Surface } from '../ui';
+import { Section, Surface, Timeline } from '../ui';
 import { CASE_APPEARANCE } from './caseAppearance';
 
 export function CaseHistory({ history }: Pick<Dispute, 'history'>): ReactNode {

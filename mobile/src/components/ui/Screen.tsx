@@ -12,8 +12,6 @@ interface ScreenProps {
   /** Without a title the screen has no header. */
   title?: string;
   headerRight?: ReactNode;
-  /** Replaces the back button's action. */
-  onBack?: () => void;
   /** Stays above the keyboard and the home bar. It holds the primary button. */
   footer?: ReactNode;
   onRefresh?: RefreshHandler;
@@ -26,7 +24,6 @@ interface ScreenProps {
 export function Screen({
   title,
   headerRight,
-  onBack,
   footer,
   onRefresh,
   isScrollable = true,
@@ -45,7 +42,7 @@ export function Screen({
       {/* An edge-to-edge Android window is not resized for the keyboard, so it needs padding too. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {title !== undefined && (
-          <ScreenHeader title={title} isTab={isTab} onBack={onBack}>
+          <ScreenHeader title={title} isTab={isTab}>
             {headerRight}
           </ScreenHeader>
         )}

@@ -10,21 +10,20 @@ import { Text } from './Text';
 interface ScreenHeaderProps {
   title: string;
   isTab: boolean;
-  onBack?: () => void;
   children?: ReactNode;
 }
 
-export function ScreenHeader({ title, isTab, onBack, children }: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({ title, isTab, children }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasBackButton = onBack !== undefined || (!isTab && navigation.canGoBack());
+  const hasBackButton = !isTab && navigation.canGoBack();
   return (
     <Row gap="xs" style={[styles.header, hasBackButton && styles.withBackButton]}>
       {hasBackButton && (
         <IconButton
           icon="arrow-back"
           label={t('common.back')}
-          onPress={onBack ?? (() => navigation.goBack())}
+          onPress={() => navigation.goBack()}
         />
       )}
       <Text

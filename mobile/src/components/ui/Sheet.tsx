@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, sizes, spacing } from '../../constants/theme';
+import { useRegisterOpenSheet } from '../../runtime/SheetProvider';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -71,6 +72,7 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactNo
   const isPresentedRef = useRef(false);
   // Sheets render above the whole stack, so one must hide while another screen covers its own.
   const isVisible = useIsFocused() && isOpen;
+  useRegisterOpenSheet(isVisible);
 
   useEffect(() => {
     if (isVisible === isPresentedRef.current) {

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ParsedField } from '../access/useParsedField';
-import { FactRow } from '../cards/FactRow';
-import { Button, Screen, Surface, TextField } from '../ui';
+import { Button, FactRow, Screen, Surface, TextField } from '../ui';
 import { StepHeading } from './StepHeading';
 
 interface BvnStepProps {

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
-import { Introduction } from '../access/Introduction';
-import { Button, ErrorNotice, Screen } from '../ui';
+import { Button, ErrorNotice, Introduction, Screen } from '../ui';
 import { SelfieFrame } from './SelfieFrame';
 
 interface SelfieReviewStepProps {

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Introduction } from '../access/Introduction';
-import { Column, Text } from '../ui';
+import { Column, Introduction, Text } from '../ui';
 
 const STEP_NAMES = ['bvn', 'selfie'] as const;
 

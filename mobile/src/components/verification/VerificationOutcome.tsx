@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDateFormats } from '../../i18n/useDateFormats';
 import { useAppNavigation } from '../../navigation/routes';
-import { OutcomeMessage } from '../cards/OutcomeMessage';
-import { Button } from '../ui';
+import { Button, OutcomeMessage } from '../ui';
 
 interface VerificationOutcomeProps {
   verification: Verification;

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContactPicker } from '../../components/access/ContactPicker';
-import { Introduction } from '../../components/access/Introduction';
 import { usePhoneField } from '../../components/access/useParsedField';
 import { useSaveRecoveryMethod } from '../../components/access/useSaveRecoveryMethod';
-import { Button, ErrorNotice, PhoneField, Screen } from '../../components/ui';
+import { Button, ErrorNotice, Introduction, PhoneField, Screen } from '../../components/ui';
 import { useProfile } from '../../queries/profile';
 
 export function ContactSetupScreen(): ReactNode {

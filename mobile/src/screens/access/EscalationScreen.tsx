@@ -1,10 +1,16 @@
 import { MAX_ESCALATION_REASON_LENGTH } from '@aljihu/contracts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Introduction } from '../../components/access/Introduction';
 import { useFreeTextField } from '../../components/access/useParsedField';
 import { useReturnWhenRequestEnds } from '../../components/access/useReturnWhenRequestEnds';
-import { Button, DiscardGuard, ErrorNotice, Screen, TextField } from '../../components/ui';
+import {
+  Button,
+  DiscardGuard,
+  ErrorNotice,
+  Introduction,
+  Screen,
+  TextField,
+} from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
 import { useEscalateApproval } from '../../queries/signIn';
 

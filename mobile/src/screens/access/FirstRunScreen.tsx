@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Introduction } from '../../components/access/Introduction';
 import { LanguageList } from '../../components/access/LanguageList';
 import { NotificationPermissionNotice } from '../../components/access/NotificationPermissionNotice';
 import { useInviteCodeForm } from '../../components/access/useInviteCodeForm';
-import { Button, Screen, TextField } from '../../components/ui';
+import { Button, Introduction, Screen, TextField } from '../../components/ui';
 import { useSession } from '../../store/sessionStore';
 
 export function FirstRunScreen(): ReactNode {
@@ -26,6 +25,7 @@ export function FirstRunScreen(): ReactNode {
       footer={
         <Button
           label={t('common.continue')}
+          requiresNetwork={!inviteForm.isEmpty}
           isLoading={inviteForm.isPending}
           onPress={handleContinue}
         />

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Introduction } from '../../components/access/Introduction';
 import { usePhoneField } from '../../components/access/useParsedField';
-import { Button, ErrorNotice, PhoneField, Screen } from '../../components/ui';
+import { Button, ErrorNotice, Introduction, PhoneField, Screen } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRequestSignInCode } from '../../queries/signIn';
 

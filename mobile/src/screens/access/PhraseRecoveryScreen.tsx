@@ -1,10 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Introduction } from '../../components/access/Introduction';
 import { PhraseField } from '../../components/access/PhraseField';
 import { usePhraseField } from '../../components/access/useParsedField';
 import { useReturnWhenRequestEnds } from '../../components/access/useReturnWhenRequestEnds';
-import { Button, DiscardGuard, ErrorNotice, Notice, Screen } from '../../components/ui';
+import {
+  Button,
+  DiscardGuard,
+  ErrorNotice,
+  Introduction,
+  Notice,
+  Screen,
+} from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRecoverWithPhrase } from '../../queries/recovery';
 

@@ -1,9 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Introduction } from '../../components/access/Introduction';
 import { PhraseCheckForm } from '../../components/access/PhraseCheckForm';
 import { PhraseWordGrid } from '../../components/access/PhraseWordGrid';
-import { Button, Notice, Screen, SecretContent } from '../../components/ui';
+import { Button, Introduction, Notice, Screen, SecretContent } from '../../components/ui';
 import { usePlatform } from '../../platform/usePlatform';
 import { generateRecoveryPhrase } from '../../services/recoveryPhrase';
 

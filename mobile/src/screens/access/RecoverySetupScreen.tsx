@@ -1,8 +1,15 @@
 import type { RecoveryStatus } from '@aljihu/contracts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Introduction } from '../../components/access/Introduction';
-import { IconCircle, ListGroup, ListRow, Notice, QueryState, Screen } from '../../components/ui';
+import {
+  IconCircle,
+  Introduction,
+  ListGroup,
+  ListRow,
+  Notice,
+  QueryState,
+  Screen,
+} from '../../components/ui';
 import { sizes } from '../../constants/theme';
 import { useDateFormats } from '../../i18n/useDateFormats';
 import type { ScreenProps } from '../../navigation/routes';

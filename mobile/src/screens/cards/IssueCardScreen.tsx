@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Introduction } from '../../components/access/Introduction';
 import { CardFace } from '../../components/cards/CardFace';
-import { FactRow } from '../../components/cards/FactRow';
 import {
   Button,
   ErrorNotice,
+  FactRow,
+  Introduction,
   Screen,
   Surface,
   Text,

@@ -8,6 +8,7 @@ import {
   NextPageFooter,
   QueryState,
   Screen,
+  useLoadNextPage,
   usePullToRefresh,
 } from '../../components/ui';
 import { spacing } from '../../constants/theme';
@@ -18,12 +19,7 @@ export function CasesScreen({ navigation }: ScreenProps<'Cases'>): ReactNode {
   const { t } = useTranslation();
   const query = useDisputes();
   const refreshControl = usePullToRefresh(query.refetch);
-
-  function handleEndReached(): void {
-    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
-      void query.fetchNextPage();
-    }
-  }
+  const loadNextPage = useLoadNextPage(query);
 
   function openActivity(): void {
     navigation.popTo('Tabs', { screen: 'Activity' });
@@ -51,7 +47,7 @@ export function CasesScreen({ navigation }: ScreenProps<'Cases'>): ReactNode {
               keyExtractor={({ dispute }) => dispute.id}
               renderItem={({ item }) => <CaseTile {...item} />}
               refreshControl={refreshControl}
-              onEndReached={handleEndReached}
+              onEndReached={loadNextPage}
               contentContainerStyle={styles.list}
               ListFooterComponent={<NextPageFooter query={query} />}
             />

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, Row, Text, type IconName } from '../ui';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
 
 interface FactRowProps {
   icon: IconName;

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Column, Text } from '../ui';
+import { Column } from './Stack';
+import { Text } from './Text';
 
 interface IntroductionProps {
   heading: string;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { useTheme } from '../ui';
+import { useTheme } from './useTheme';
 
 /** The outline of a stitched pocket, in the top corner of a gradient card. */
 export function PocketStitching(): ReactNode {

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { Column, Icon, Row, Text, useTheme } from '../ui';
-import { STATUS_ICONS, type StatusTone } from '../ui/statusIcons';
+import { Icon } from './Icon';
+import { Column, Row } from './Stack';
+import { STATUS_ICONS, type StatusTone } from './statusIcons';
+import { Text } from './Text';
+import { useTheme } from './useTheme';
 
 export interface TimelineStep {
   title: string;

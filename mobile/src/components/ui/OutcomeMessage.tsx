@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column, StatusMark, Text, type StatusTone } from '../ui';
+import { Column } from './Stack';
+import type { StatusTone } from './statusIcons';
+import { StatusMark } from './StatusMark';
+import { Text } from './Text';
 
 interface OutcomeMessageProps {
   tone: StatusTone;

@@ -1,6 +1,0 @@
-import { useRefreshDisputesOnPush } from '../../queries/disputes';
-
-export function SupportEffects(): null {
-  useRefreshDisputesOnPush();
-  return null;
-}
