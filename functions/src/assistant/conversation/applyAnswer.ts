@@ -26,7 +26,7 @@ function changesSubject(
 ): boolean {
   const field = QUESTION_FIELDS[key];
   if (intent === 'unknown') {
-    return isNegated(message) || isPastedMessage(message) || isOutOfScope(message, entities);
+    return isNegated(message) || isPastedMessage(message) || isOutOfScope(message);
   }
   if (!isPaymentIntent(intent)) {
     // "It is 0803..." reads as a memory, "remind me at 6" as a reminder, "block the Visa" as a freeze.

@@ -1,3 +1,4 @@
+import { isolateRequest } from './clauses/isolateRequest';
 import { classifyIntent, type Intent } from './intents/classifyIntent';
 import { extractEntities, type Entities } from './entities/extractEntities';
 import { normalizeMessage, type Message } from './text/normalizeMessage';
@@ -10,7 +11,7 @@ export interface AnalyzedMessage {
 }
 
 export function analyzeMessage(text: string): AnalyzedMessage {
-  const message = normalizeMessage(text);
+  const { message, hasRequestClause } = isolateRequest(normalizeMessage(text));
   const entities = extractEntities(message);
-  return { text, message, entities, intent: classifyIntent(message, entities) };
+  return { text, message, entities, intent: classifyIntent(message, entities, hasRequestClause) };
 }

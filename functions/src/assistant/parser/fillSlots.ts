@@ -8,8 +8,8 @@ import type { PaymentIntent } from './intents/classifyPayment';
 import type { Entities } from './entities/extractEntities';
 import { findNamedProduct, isPhoneIdentifier } from './intents/findProduct';
 import type { Tag } from './text/lexicon';
-import type { Message } from './text/normalizeMessage';
-import { findPhrases, hasTag, hasTagAt } from './text/phraseQueries';
+import type { Message, Span } from './text/normalizeMessage';
+import { findPhrases, hasTag, hasTagAt, isNumberAt, listIndexes } from './text/phraseQueries';
 import { isNameAndAmount } from './intents/sentencePatterns';
 
 export interface Slots {
@@ -72,6 +72,14 @@ function readTarget(
   return Object.values(target).includes(undefined) ? { invalidNumber: digits } : target;
 }
 
+/** Tells whether a number, bank or account noun is within two tokens of name. */
+function isBesideTarget(message: Message, { startIndex, endIndex }: Span): boolean {
+  return listIndexes({ startIndex: startIndex - 2, endIndex: endIndex + 2 }).some(
+    (index) =>
+      isNumberAt(message, index) || hasTagAt(message, index, 'bank', 'account', 'phone', 'copula'),
+  );
+}
+
 /** A word that nothing marks as a name counts only beside a number, or when it is a relation. */
 function readRecipientName(
   message: Message,
@@ -88,7 +96,7 @@ function readRecipientName(
   }
   // In "Kemi needs 2k, pay her" the pronoun refers to the name.
   const isImplied =
-    identifiers.length > 0 ||
+    (identifiers.length > 0 && isBesideTarget(message, name)) ||
     (type === 'transfer' &&
       (hasTag(message, 'objectPronoun') || isNameAndAmount(message, entities)));
   return name.marker !== 'none' || isRelation || isImplied ? name.text : undefined;

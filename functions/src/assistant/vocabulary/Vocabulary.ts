@@ -24,8 +24,10 @@ type VerbConcept =
   | 'noteThat'
   | 'show'
   | 'copula'
-  /** Marks a description, where a request with no verb would be assumed. */
-  | 'statement';
+  /** A finite verb or auxiliary, which makes its clause a statement: "is", "has", "don". */
+  | 'predicate'
+  /** A verb form that is a request only after a frame: "paying", "5k sent". */
+  | 'nonFiniteVerb';
 
 type NounConcept =
   | 'money'
@@ -87,6 +89,7 @@ type MoodConcept =
   | 'remainder'
   | 'enough'
   | 'possession'
+  /** Says that a product has run out or expired. It ends its clause. */
   | 'depleted'
   | 'loss'
   /** Appears only in bank alerts and scam messages. */
@@ -101,6 +104,28 @@ type MoodConcept =
   | 'thanks'
   | 'confirmation';
 
+type ClauseConcept =
+  /** Makes a later verb a request, and starts a clause wherever it is: "I want", "can you". */
+  | 'requestFrame'
+  /** Makes a later verb a request, but only at the start of a clause: "help", "use". */
+  | 'imperative'
+  /** A verb whose form marks a command or wish, so it needs no frame unless it has a subject. */
+  | 'commandForm'
+  | 'please'
+  /** Can precede a command or stand in a terse request: "just", "quickly", "of". */
+  | 'filler'
+  /** Starts a clause that does not share the previous one's subject: "so", but not "and". */
+  | 'conjunction'
+  /** Makes the clause after it a part of the one before: "that", "whenever". */
+  | 'subordinator'
+  /** Introduces what the recipient will do with the money: "to buy". */
+  | 'purpose'
+  | 'subjectPronoun'
+  /** Introduces another person's words, or a thought: "said", "told me", "this text". */
+  | 'report'
+  /** Treats the reader as a person with money or something to gain, as adverts and scams do. */
+  | 'addressee';
+
 type NameConcept =
   | 'to'
   | 'for'
@@ -110,18 +135,13 @@ type NameConcept =
   | 'source'
   | 'as'
   | 'determiner'
-  | 'please'
-  /** "I" or "you" as a subject. */
-  | 'speaker'
-  | 'thirdPerson'
   | 'objectPronoun'
-  | 'tell'
-  /** Stands between a subject and its verb: "will", "wants to", "said". */
-  | 'auxiliary'
   /** A relation or title, which is a name or a part of one. */
   | 'person'
   /** A vocabulary word that is also a given name. */
   | 'ambiguousName'
+  /** Something that people buy or give as the purpose of a transfer: "food", "transport". */
+  | 'goods'
   /** A common word with no meaning here, listed so that it is never read as a name. */
   | 'stopWord';
 
@@ -164,7 +184,8 @@ type TimeConcept =
   | 'thisYear'
   | 'lastYear';
 
-export type Concept = VerbConcept | NounConcept | MoodConcept | NameConcept | TimeConcept;
+export type Concept =
+  VerbConcept | NounConcept | MoodConcept | ClauseConcept | NameConcept | TimeConcept;
 
 /**
  * Comma-separated phrases, in lower case and without diacritics, apostrophes or hyphens.
@@ -198,8 +219,8 @@ export interface Vocabulary {
   /** January first. */
   months?: PhraseList[];
   numerals?: Numerals;
-  /** An unlisted word is read as the listed word of the first pattern that it matches. */
-  inflections?: [pattern: RegExp, word: string][];
+  /** The first pattern that matches an unlisted word replaces it with one or more listed words. */
+  inflections?: [pattern: RegExp, replacement: string][];
   /** Space-separated words whose misspellings are corrected. */
   keywords?: string;
 }

@@ -1,6 +1,7 @@
 import type { PhraseList } from './Vocabulary';
 
-const DISCO = 'electric/electricity/disco/power/light/prepaid/distribution';
+const DISCO =
+  'electric/electricity/disco/power/light/prepaid/postpaid/meter/units/bill/distribution';
 
 /** Names, former names and abbreviations by billerSlug. */
 export const NETWORK_ALIASES: Record<string, PhraseList> = {
@@ -11,7 +12,7 @@ export const NETWORK_ALIASES: Record<string, PhraseList> = {
 };
 
 export const CABLE_BILLER_ALIASES: Record<string, PhraseList> = {
-  dstv: 'dstv, ds tv',
+  dstv: 'dstv padi?, ds tv',
   gotv: 'gotv, go tv',
   startimes: 'startimes, startime, star times/time',
 };
@@ -21,9 +22,9 @@ export const POWER_BILLER_ALIASES: Record<string, PhraseList> = {
   aedc: `aedc, abuja ${DISCO}`,
   bedc: `bedc, benin ${DISCO}`,
   eedc: `eedc, enugu ${DISCO}`,
-  ekedc: `ekedc, ekedp, eko ${DISCO}?`,
+  ekedc: `ekedc, ekedp, eko ${DISCO}, ${DISCO} for? eko`,
   ibedc: `ibedc, ibadan ${DISCO}`,
-  ikedc: `ikedc, ikeja ${DISCO}?`,
+  ikedc: `ikedc, ikeja ${DISCO}, ${DISCO} for? ikeja`,
   jed: `jed, jedc, jos ${DISCO}`,
   kaedco: `kaedco, kaduna ${DISCO}`,
   kedco: `kedco, kano ${DISCO}`,

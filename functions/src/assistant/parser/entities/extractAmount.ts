@@ -2,6 +2,7 @@ import { MAX_AMOUNT_KOBO, parseNairaAmount } from '@aljihu/contracts';
 import { getLexicon, type Tag } from '../text/lexicon';
 import type { Message, Span } from '../text/normalizeMessage';
 import { getTextAt, hasTag, hasTagAt } from '../text/phraseQueries';
+import { DURATION_UNITS } from '../text/tagGroups';
 import { readNumber } from './readNumber';
 
 export interface AmountMention extends Span {
@@ -19,15 +20,7 @@ const KOBO_PER_NAIRA = 100;
 // A smaller number with no currency is usually a count: "2 days", "last 5", "flat 12".
 const MIN_UNMARKED_KOBO = 50 * KOBO_PER_NAIRA;
 const SUFFIXES = ['k', 'm', 'thousand', 'million'];
-const COUNTED_NOUNS: Tag[] = [
-  'minuteUnit',
-  'hourUnit',
-  'dayUnit',
-  'weekUnit',
-  'monthUnit',
-  'points',
-  'history',
-];
+const COUNTED_NOUNS: Tag[] = [...DURATION_UNITS, 'points', 'history'];
 
 function isCurrencyAt(message: Message, index: number): boolean {
   return hasTagAt(message, index, 'naira', 'foreignCurrency') || getTextAt(message, index) === 'n';

@@ -44,7 +44,7 @@ function findBankSlug(message: Message): string | undefined {
   return otherSlugs.length === 0 ? slug : undefined;
 }
 
-/** The second stage. Each extractor masks its tokens, so the amount is read from what is left. */
+/** The third stage. Each extractor masks its tokens, so the amount is read from what is left. */
 export function extractEntities(message: Message): Entities {
   const cardEnding = findCardEnding(message);
   const withoutLabels = maskSpans(message, [

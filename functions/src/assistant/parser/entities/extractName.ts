@@ -1,5 +1,5 @@
 import { MAX_PAYEE_NAME_LENGTH } from '@aljihu/contracts';
-import { getLexicon, type Tag } from '../text/lexicon';
+import type { Tag } from '../text/lexicon';
 import type { Message, Span } from '../text/normalizeMessage';
 import {
   findPhrases,
@@ -7,6 +7,7 @@ import {
   hasTag,
   hasTagAt,
   isCapitalizedAt,
+  isNameWordAt,
   listFollowingIndexes,
 } from '../text/phraseQueries';
 
@@ -25,14 +26,6 @@ const MAX_NAME_WORD_COUNT = 4;
 const VERBS: Tag[] = ['transfer', 'send', 'move', 'pay', 'recharge', 'buy', 'pastPayment', 'owe'];
 const OWNED_NOUNS: Tag[] = ['phone', 'account', 'power', 'cable', 'cableBiller'];
 
-function isNameWord(message: Message, index: number): boolean {
-  const token = message.tokens[index];
-  if (token?.kind !== 'word' || token.text.length < 2 || getLexicon().numberWords.has(token.text)) {
-    return false;
-  }
-  return message.phrasesByToken[index]?.length === 0 || hasTagAt(message, index, 'person');
-}
-
 function isLikelyName(message: Message, index: number): boolean {
   return hasTagAt(message, index, 'person') || isCapitalizedAt(message, index);
 }
@@ -41,7 +34,7 @@ function listNameSpans(message: Message): Span[] {
   const spans: Span[] = [];
   for (const index of message.tokens.keys()) {
     const lastSpan = spans.at(-1);
-    if (!isNameWord(message, index)) {
+    if (!isNameWordAt(message, index)) {
       continue;
     }
     // "Ada's mum" and "Ada and Bola" stay whole, so that neither resolves to Ada.
@@ -122,11 +115,19 @@ function listLabelSpans(message: Message): Span[] {
     .filter(({ startIndex, endIndex }) => startIndex < endIndex);
 }
 
+function compareNames(message: Message, first: Name, second: Name): number {
+  return (
+    MARKERS.indexOf(first.marker) - MARKERS.indexOf(second.marker) ||
+    Number(isLikelyName(message, second.startIndex)) -
+      Number(isLikelyName(message, first.startIndex))
+  );
+}
+
 /** Finds the most likely name: a short run of words that are in no vocabulary, or are a relation. */
 export function extractName(message: Message): Name | undefined {
   return [...listLabelSpans(message), ...listNameSpans(message)]
     .filter(({ startIndex, endIndex }) => endIndex - startIndex <= MAX_NAME_WORD_COUNT)
     .map((span) => createName(message, span))
     .filter(({ text }) => text.length <= MAX_PAYEE_NAME_LENGTH)
-    .sort((left, right) => MARKERS.indexOf(left.marker) - MARKERS.indexOf(right.marker))[0];
+    .sort((first, second) => compareNames(message, first, second))[0];
 }

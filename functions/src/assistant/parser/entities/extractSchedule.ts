@@ -4,6 +4,7 @@ import type { Tag } from '../text/lexicon';
 import { maskSpans } from './maskSpans';
 import type { Message, Span } from '../text/normalizeMessage';
 import { findPhrases, getTextAt, hasSequence, hasTag, hasTagAt } from '../text/phraseQueries';
+import { DAY_PARTS } from '../text/tagGroups';
 import { readNumber } from './readNumber';
 
 /** A future time as the message states it. The parser has no clock, so it is relative. */
@@ -28,7 +29,6 @@ export interface Schedule {
 export const DEFAULT_TIME_OF_DAY: TimeOfDay = { hour: 9, minute: 0 };
 
 const LAST_DAY_OF_MONTH = 31;
-const DAY_PARTS: Tag[] = ['morning', 'noon', 'afternoon', 'evening', 'night'];
 const RECURRING_UNITS: Tag[] = [
   'weekday',
   'workdays',

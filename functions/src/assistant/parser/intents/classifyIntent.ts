@@ -1,9 +1,17 @@
 import { classifyPayment, type PaymentIntent } from './classifyPayment';
 import { isNegated, isOutOfScope, isPastedMessage, isQuestion } from './detectNonRequest';
 import { asksAboutBalance, asksAboutTransactions } from './detectQuery';
+import { isTerseRequest } from './isTerseRequest';
 import type { Entities } from '../entities/extractEntities';
 import type { Message } from '../text/normalizeMessage';
-import { countUnknownWords, hasSequence, hasTag } from '../text/phraseQueries';
+import {
+  countUnknownWords,
+  findPhrases,
+  hasSequence,
+  hasTag,
+  hasTagAt,
+  isBoundaryAt,
+} from '../text/phraseQueries';
 import { PAYMENT_VERBS, PRODUCT_NOUNS } from '../text/tagGroups';
 
 export type Intent =
@@ -69,8 +77,13 @@ function requestsFreeze(message: Message): boolean {
     hasTag(message, 'loss') &&
     hasTag(message, 'card') &&
     !hasTag(message, ...PAYMENT_VERBS, 'history', 'spending');
+  // In "someone knows my PIN, block my card" the other topic is only the reason.
+  const isCommand = findPhrases(message, 'freeze').some(
+    ({ startIndex }) =>
+      isBoundaryAt(message, startIndex - 1) || hasTagAt(message, startIndex - 1, 'please'),
+  );
   return (
-    !hasTag(message, 'unsupported', 'inquiry') &&
+    (isCommand || !hasTag(message, 'unsupported', 'inquiry', 'addressee')) &&
     ((hasTag(message, 'freeze') && hasTarget) || isVerbAlone || reportsLostCard)
   );
 }
@@ -105,13 +118,21 @@ const RULES: [Intent, Rule][] = [
   ['unknown', isOutOfScope],
 ];
 
-/** The third stage. A payment is considered last, after every reading that moves no money. */
-export function classifyIntent(message: Message, entities: Entities): Intent {
+/**
+ * The last stage. A payment is considered after every reading that moves no money, and only in a
+ * message that has a request clause or is a terse request.
+ */
+export function classifyIntent(
+  message: Message,
+  entities: Entities,
+  hasRequestClause: boolean,
+): Intent {
   const [intent] = RULES.find(([, matchesRule]) => matchesRule(message, entities)) ?? [];
   if (intent !== undefined) {
     return intent;
   }
-  const paymentIntent = classifyPayment(message, entities);
+  const isRequest = hasRequestClause || isTerseRequest(message, entities);
+  const paymentIntent = isRequest ? classifyPayment(message, entities) : undefined;
   if (paymentIntent === undefined) {
     return 'unknown';
   }

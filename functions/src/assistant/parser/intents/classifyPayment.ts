@@ -4,36 +4,19 @@ import { findImpliedProduct, findNamedProduct } from './findProduct';
 import type { Message } from '../text/normalizeMessage';
 import { countUnknownWords, hasSequence, hasTag } from '../text/phraseQueries';
 import {
-  hasFillerWords,
   hasRecipient,
   isFullyRecognized,
   isNameAndAmount,
   isProductOnlyPurpose,
-  isVerblessRequest,
   movesMoney,
 } from './sentencePatterns';
-import { MONEY_NOUNS, PAYMENT_VERBS, PRODUCT_NOUNS } from '../text/tagGroups';
+import { MONEY_NOUNS } from '../text/tagGroups';
 
 /** `bill` is a bill whose kind is unstated or unsupported. */
 export type PaymentIntent = AssistantPaymentType | 'bill';
 
 export function isPaymentIntent(intent: string): intent is PaymentIntent {
   return intent === 'bill' || ASSISTANT_PAYMENT_TYPES.some((type) => type === intent);
-}
-
-function requestsProduct(message: Message, entities: Entities): boolean {
-  const hasQuantity = entities.hasAmount || entities.dataMegabytes !== undefined;
-  const hasCommonVerb =
-    hasSequence(message, ['want', 'move'], PRODUCT_NOUNS, 3) &&
-    (hasQuantity || countUnknownWords(message) <= 1);
-  // With no detail, "airtime please" is a request and "there is no light" is a remark.
-  const hasDetail = hasQuantity || entities.identifiers.length > 0 || hasTag(message, 'depleted');
-  return (
-    hasTag(message, ...PAYMENT_VERBS, 'payment') ||
-    hasCommonVerb ||
-    (movesMoney(message, entities) && isFullyRecognized(message, entities)) ||
-    (isVerblessRequest(message, entities) && (hasDetail || !hasFillerWords(message)))
-  );
 }
 
 function requestsTransfer(message: Message, entities: Entities): boolean {
@@ -62,11 +45,7 @@ function requestsTransfer(message: Message, entities: Entities): boolean {
     return true;
   }
   const hasDestination = hasAccount || name?.marker === 'to' || name?.marker === 'for';
-  return (
-    hasAmount &&
-    (hasSequence(message, ['to'], ['account'], 3) ||
-      (hasDestination && isVerblessRequest(message, entities)))
-  );
+  return hasAmount && (hasDestination || hasSequence(message, ['to'], ['account'], 3));
 }
 
 function requestsBill(message: Message, entities: Entities): boolean {
@@ -94,7 +73,7 @@ export function classifyPayment(message: Message, entities: Entities): PaymentIn
   }
   const product = findNamedProduct(message, entities) ?? findImpliedProduct(message, entities);
   if (product !== undefined) {
-    return requestsProduct(message, entities) ? product : undefined;
+    return product;
   }
   if (requestsBill(message, entities)) {
     return 'bill';

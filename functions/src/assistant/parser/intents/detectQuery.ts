@@ -1,8 +1,11 @@
+import { SPENDING_PERIODS } from '@aljihu/contracts';
 import { isQuestion } from './detectNonRequest';
 import type { Entities } from '../entities/extractEntities';
 import type { Message } from '../text/normalizeMessage';
 import { countUnknownWords, hasSequence, hasTag } from '../text/phraseQueries';
 import { ACCOUNT_NOUNS, MONEY_NOUNS, PAYMENT_VERBS, PRODUCT_NOUNS } from '../text/tagGroups';
+
+const PAST_PERIODS = SPENDING_PERIODS.filter((period) => period !== 'today');
 
 function isAsking(message: Message): boolean {
   return isQuestion(message) || hasTag(message, 'show', 'remind');
@@ -37,8 +40,30 @@ function asksForToken(message: Message, { hasAmount, identifiers }: Entities): b
   );
 }
 
+/** True for "what is on my card this month", which has no verb of spending. */
+function asksAboutPeriod(message: Message): boolean {
+  const namesSubject = hasTag(message, 'howMuch')
+    ? hasTag(message, 'money', 'pastPayment', 'transfer', ...PRODUCT_NOUNS) &&
+      !hasTag(message, 'possession')
+    : hasTag(message, 'question', 'show') &&
+      hasTag(message, 'card', 'pastPayment') &&
+      !hasTag(message, ...PAYMENT_VERBS);
+  return (
+    namesSubject &&
+    hasTag(message, ...PAST_PERIODS) &&
+    !hasTag(message, 'balance', 'remainder', 'price', 'foreignCurrency')
+  );
+}
+
 export function asksAboutTransactions(message: Message, entities: Entities): boolean {
-  if (hasTag(message, 'history', 'spending')) {
+  if (hasTag(message, 'history')) {
+    return true;
+  }
+  // "How much is left after what I spent?" asks for the balance.
+  if (hasSequence(message, ['howMuch'], ['remainder'], 4)) {
+    return false;
+  }
+  if (hasTag(message, 'spending') || asksAboutPeriod(message)) {
     return true;
   }
   return (
@@ -47,11 +72,45 @@ export function asksAboutTransactions(message: Message, entities: Entities): boo
   );
 }
 
+function hasOtherTopic(message: Message): boolean {
+  return countUnknownWords(message) > 0 || hasTag(message, 'bill', 'offTopic', ...PRODUCT_NOUNS);
+}
+
+/** True for "how much is left" and "do I have enough for shoes". */
+function asksAboutRemainder(message: Message): boolean {
+  return (
+    hasTag(message, ...MONEY_NOUNS, ...ACCOUNT_NOUNS) ||
+    (hasTag(message, 'enough') && hasTag(message, 'possession') && !hasTag(message, 'offTopic')) ||
+    (!hasOtherTopic(message) && (isQuestion(message) || hasTag(message, 'possession')))
+  );
+}
+
+/** True for "what is in my wallet", "how much do I have" and "check my GTB account". */
+function asksAboutFunds(message: Message): boolean {
+  if (hasTag(message, 'transfer', 'send', 'pay', 'payBill', 'price')) {
+    return false;
+  }
+  const hasAccount = hasTag(message, ...ACCOUNT_NOUNS);
+  const hasMoney = hasTag(message, ...MONEY_NOUNS);
+  if (!hasTag(message, 'possession')) {
+    const asksToCheck =
+      hasSequence(message, ['show'], ['account', 'rail'], 3) && !hasOtherTopic(message);
+    return (
+      (asksToCheck ||
+        (hasAccount && hasTag(message, 'money') && hasTag(message, 'howMuch', 'show'))) &&
+      !hasTag(message, 'inquiry', 'unsupported', 'phone', 'card', 'move')
+    );
+  }
+  return hasAccount
+    ? isAsking(message) || (hasMoney && !hasTag(message, 'move'))
+    : !hasOtherTopic(message) && isAsking(message) && (hasMoney || hasTag(message, 'howMuch'));
+}
+
 export function asksAboutBalance(message: Message, { hasAmount }: Entities): boolean {
   const isPaymentCommand =
     hasTag(message, ...PAYMENT_VERBS) &&
     !isAsking(message) &&
-    (hasAmount || !hasTag(message, 'balance', 'enough'));
+    (hasAmount || !hasTag(message, 'enough', 'toSender'));
   const asksAboutPhoneBalance =
     hasSequence(message, ['data', 'airtime'], ['balance', 'remainder'], 1) ||
     hasSequence(message, ['howMuch'], ['data', 'airtime'], 1);
@@ -61,22 +120,7 @@ export function asksAboutBalance(message: Message, { hasAmount }: Entities): boo
   if (hasTag(message, 'balance')) {
     return !hasTag(message, 'price', 'unsupported');
   }
-  const hasNoOtherTopic =
-    countUnknownWords(message) === 0 && !hasTag(message, 'bill', 'offTopic', ...PRODUCT_NOUNS);
-  if (hasTag(message, 'remainder', 'enough')) {
-    return (
-      hasTag(message, ...MONEY_NOUNS, ...ACCOUNT_NOUNS, 'possession') ||
-      (hasNoOtherTopic && isQuestion(message))
-    );
-  }
-  if (
-    !hasTag(message, 'possession') ||
-    hasTag(message, 'transfer', 'send', 'pay', 'payBill', 'price')
-  ) {
-    return false;
-  }
-  if (hasTag(message, ...ACCOUNT_NOUNS)) {
-    return isAsking(message) || (!hasTag(message, 'move') && hasTag(message, ...MONEY_NOUNS));
-  }
-  return hasNoOtherTopic && isAsking(message) && hasTag(message, 'howMuch', ...MONEY_NOUNS);
+  return hasTag(message, 'remainder', 'enough')
+    ? asksAboutRemainder(message)
+    : asksAboutFunds(message);
 }

@@ -3,11 +3,11 @@ import type { Message } from '../text/normalizeMessage';
 import {
   countUnknownWords,
   findPhrases,
-  hasTag,
   hasTagAt,
+  hasTagWithin,
   listFollowingIndexes,
 } from '../text/phraseQueries';
-import { MONEY_NOUNS, PRODUCT_NOUNS } from '../text/tagGroups';
+import { MONEY_NOUNS, PAYMENT_VERBS, PRODUCT_NOUNS } from '../text/tagGroups';
 
 // ₦50. A number that is not a multiple of it, as in "testing 123", needs a verb to be an amount.
 const ROUND_AMOUNT_KOBO = 5000;
@@ -20,15 +20,6 @@ export function hasRecipient({ name }: Entities): boolean {
 export function isFullyRecognized(message: Message, { name, identifiers }: Entities): boolean {
   const isNameCertain = name !== undefined && (name.marker !== 'none' || identifiers.length > 0);
   return countUnknownWords(message) <= (isNameCertain ? name.endIndex - name.startIndex : 0);
-}
-
-/** "5k to Ada" and "dstv 7012345678" are requests. "The dstv is 5k" and "which dstv?" are not. */
-export function isVerblessRequest(message: Message, entities: Entities): boolean {
-  const isDetailed = entities.hasAmount && entities.identifiers.length > 0;
-  return (
-    !hasTag(message, 'question', 'statement', 'show', 'balance') &&
-    (isDetailed || isFullyRecognized(message, entities))
-  );
 }
 
 /** True for a message such as "Ada 5k", which has nothing else. */
@@ -53,25 +44,13 @@ export function movesMoney(message: Message, { amount }: Entities): boolean {
   );
 }
 
-/** In "send 5k to Ada for data" the product is only the reason for a transfer. */
+/** In "send 5k to Ada for data" and "send Ada 5k to buy data" the product is only the reason. */
 export function isProductOnlyPurpose(message: Message, entities: Entities): boolean {
-  const nouns = findPhrases(message, ...PRODUCT_NOUNS, 'bill');
-  const followsFor = (index: number): boolean =>
-    hasTagAt(message, hasTagAt(message, index - 1, 'determiner') ? index - 2 : index - 1, 'for');
-  return (
-    hasRecipient(entities) &&
-    !hasTag(message, 'buy', 'recharge') &&
-    nouns.length > 0 &&
-    nouns.every(
-      ({ startIndex }) =>
-        followsFor(startIndex) || hasTagAt(message, startIndex - 1, ...PRODUCT_NOUNS, 'bill'),
-    )
-  );
-}
-
-export function hasFillerWords({ phrasesByToken }: Message): boolean {
-  return phrasesByToken.some(
-    (phrases) =>
-      phrases.length > 0 && phrases.every(({ tag }) => tag === 'stopWord' || tag === 'negator'),
-  );
+  const [noun] = findPhrases(message, ...PRODUCT_NOUNS, 'bill');
+  const [verb] = findPhrases(message, ...PAYMENT_VERBS, 'move');
+  if (!noun || !verb || !entities.name || hasTagAt(message, verb.startIndex, 'buy', 'recharge')) {
+    return false;
+  }
+  const gap = { startIndex: entities.name.endIndex, endIndex: noun.startIndex };
+  return hasRecipient(entities) && hasTagWithin(message, gap, 'for', 'purpose');
 }

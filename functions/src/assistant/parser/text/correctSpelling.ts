@@ -46,15 +46,16 @@ function isLengthVariant(word: string, numberWord: string): boolean {
   );
 }
 
-/** Replaces a word that is in no vocabulary with the word that it inflects or misspells. */
-export function correctSpelling(token: Token): Token {
+/** Replaces a word that is in no vocabulary with the words that it inflects or misspells. */
+export function correctSpelling(token: Token): Token[] {
   const { knownWords, inflections, keywords, numberWords } = getLexicon();
   if (token.kind !== 'word' || knownWords.has(token.text)) {
-    return token;
+    return [token];
   }
-  const keyword =
-    inflections.find(([pattern]) => pattern.test(token.text))?.[1] ??
-    keywords.find((candidate) => isMisspelling(token.text, candidate)) ??
-    [...numberWords].find((candidate) => isLengthVariant(token.text, candidate));
-  return keyword === undefined ? token : { ...token, text: keyword };
+  const inflection = inflections.find(([pattern]) => pattern.test(token.text));
+  const correction = inflection
+    ? token.text.replace(...inflection)
+    : (keywords.find((keyword) => isMisspelling(token.text, keyword)) ??
+      [...numberWords].find((numberWord) => isLengthVariant(token.text, numberWord)));
+  return (correction ?? token.text).split(' ').map((text) => ({ ...token, text }));
 }

@@ -57,8 +57,7 @@ function matchLongestPhrases(tokens: Token[]): Phrase[] {
   return phrases;
 }
 
-function tagTokens(tokens: Token[]): Message {
-  const phrases = matchLongestPhrases(tokens);
+export function createMessage(tokens: Token[], phrases: Phrase[]): Message {
   const phrasesByToken = tokens.map((): Phrase[] => []);
   for (const phrase of phrases) {
     for (const tokenPhrases of phrasesByToken.slice(phrase.startIndex, phrase.endIndex)) {
@@ -66,6 +65,10 @@ function tagTokens(tokens: Token[]): Message {
     }
   }
   return { tokens, phrases, phrasesByToken };
+}
+
+function tagTokens(tokens: Token[]): Message {
+  return createMessage(tokens, matchLongestPhrases(tokens));
 }
 
 /** True for the "Sunday" of "send 2k to Sunday", and the "Ola" (tomorrow) of "Ola's number". */
@@ -88,7 +91,7 @@ function isUsedAsName(message: Message, index: number): boolean {
 
 /** The first stage: tokenizes text, corrects misspelled keywords and tags vocabulary phrases. */
 export function normalizeMessage(text: string): Message {
-  const message = tagTokens(tokenizeText(text).map(correctSpelling));
+  const message = tagTokens(tokenizeText(text).flatMap(correctSpelling));
   if (!hasTag(message, 'ambiguousName')) {
     return message;
   }

@@ -17,6 +17,14 @@ export function getTextAt(message: Message, index: number): string {
   return message.tokens[index]?.text ?? '';
 }
 
+export function isBoundaryAt(message: Message, index: number): boolean {
+  return message.tokens[index]?.kind === 'boundary';
+}
+
+export function hasPunctuationAt(message: Message, index: number, mark: string): boolean {
+  return isBoundaryAt(message, index) && (message.tokens[index]?.typedText.includes(mark) ?? false);
+}
+
 export function isCapitalizedAt(message: Message, index: number): boolean {
   return /^\p{Lu}/u.test(message.tokens[index]?.typedText ?? '');
 }
@@ -32,7 +40,7 @@ export function listIndexes({ startIndex, endIndex }: Span): number[] {
 /** Returns the indexes of up to tokenCount tokens after span, within its clause. */
 export function listFollowingIndexes(message: Message, span: Span, tokenCount: number): number[] {
   const indexes = listIndexes({ startIndex: span.endIndex, endIndex: span.endIndex + tokenCount });
-  const boundaryOffset = indexes.findIndex((index) => message.tokens[index]?.kind === 'boundary');
+  const boundaryOffset = indexes.findIndex((index) => isBoundaryAt(message, index));
   return boundaryOffset === -1 ? indexes : indexes.slice(0, boundaryOffset);
 }
 
@@ -42,9 +50,7 @@ export function listPrecedingIndexes(message: Message, span: Span, tokenCount: n
     startIndex: span.startIndex - tokenCount,
     endIndex: span.startIndex,
   });
-  return indexes.slice(
-    indexes.findLastIndex((index) => message.tokens[index]?.kind === 'boundary') + 1,
-  );
+  return indexes.slice(indexes.findLastIndex((index) => isBoundaryAt(message, index)) + 1);
 }
 
 /** Tells whether one of nextTags occurs within tokenCount tokens after one of firstTags. */
@@ -61,14 +67,32 @@ export function hasSequence(
   );
 }
 
-/** Counts the words that are in no vocabulary: names, and words of an unrelated topic. */
-export function countUnknownWords({ tokens, phrasesByToken }: Message): number {
-  const { numberWords } = getLexicon();
-  return tokens.filter(
-    ({ kind, text }, index) =>
-      kind === 'word' &&
-      text.length > 1 &&
-      phrasesByToken[index]?.length === 0 &&
-      !numberWords.has(text),
-  ).length;
+export function hasTagWithin(message: Message, span: Span, ...tags: Tag[]): boolean {
+  return listIndexes(span).some((index) => hasTagAt(message, index, ...tags));
+}
+
+/** True for digits and for a number word in any language. */
+export function isNumberAt(message: Message, index: number): boolean {
+  return (
+    message.tokens[index]?.kind === 'number' ||
+    getLexicon().numberWords.has(getTextAt(message, index))
+  );
+}
+
+/** True for a word that is in no vocabulary: a name, or a word of an unrelated topic. */
+export function isUnknownWordAt(message: Message, index: number): boolean {
+  return (
+    message.tokens[index]?.kind === 'word' &&
+    getTextAt(message, index).length > 1 &&
+    message.phrasesByToken[index]?.length === 0 &&
+    !isNumberAt(message, index)
+  );
+}
+
+export function isNameWordAt(message: Message, index: number): boolean {
+  return isUnknownWordAt(message, index) || hasTagAt(message, index, 'person');
+}
+
+export function countUnknownWords(message: Message): number {
+  return message.tokens.filter((_, index) => isUnknownWordAt(message, index)).length;
 }

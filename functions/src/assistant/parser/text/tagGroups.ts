@@ -27,6 +27,41 @@ export const MONEY_NOUNS: Tag[] = ['money', 'naira', 'foreignCurrency'];
 
 export const ACCOUNT_NOUNS: Tag[] = ['account', 'rail', 'bank'];
 
+export const DURATION_UNITS: Tag[] = ['minuteUnit', 'hourUnit', 'dayUnit', 'weekUnit', 'monthUnit'];
+
+export const DAY_PARTS: Tag[] = ['morning', 'noon', 'afternoon', 'evening', 'night'];
+
+/** Words that can precede a command: "ok, please", "every Friday at 6pm". */
+export const PREAMBLE_TAGS: Tag[] = [
+  'please',
+  'filler',
+  'conjunction',
+  'greeting',
+  'confirmation',
+  'now',
+  'today',
+  'tomorrow',
+  'dayAfterTomorrow',
+  'nextWeek',
+  'every',
+  'daily',
+  'weekly',
+  'monthly',
+  'otherInterval',
+  'workdays',
+  'weekday',
+  'month',
+  'monthStart',
+  'monthEnd',
+  'dayPrefix',
+  'ordinalSuffix',
+  'hourPrefix',
+  'hourSuffix',
+  ...DAY_PARTS,
+  'delay',
+  ...DURATION_UNITS,
+];
+
 /** A phrase with only these tags hides nothing inside it: in "ti kaadi" (lock card), "kaadi" counts. */
 export const TRANSPARENT_TAGS: Tag[] = [
   'freeze',
@@ -51,4 +86,13 @@ export const TRANSPARENT_TAGS: Tag[] = [
   'monthEnd',
   'ordinalSuffix',
   'confirmation',
+  'depleted',
+  'requestFrame',
+  'imperative',
+  'conjunction',
+  'subordinator',
+  'subjectPronoun',
+  'purpose',
+  'report',
+  'addressee',
 ];
