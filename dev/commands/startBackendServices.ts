@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@aljihu/contracts';
+import { DAY_MS, MINUTE_MS } from '@aljihu/contracts';
 import type { ScheduledJobName } from '@aljihu/functions/src/createFunctions';
 import { DEV_PORTS, LOOPBACK_HOST } from '../environment/addresses';
 import { startSandbox } from '../sandbox/startSandbox';
@@ -35,6 +35,6 @@ export async function startBackendServices(
   await startEmulators(processes, host);
 
   scheduleJob('pollOverdueTransactions', MINUTE_MS);
-  scheduleJob('cancelAbandonedCardForms', HOUR_MS);
+  scheduleJob('retryPartnerRequests', 10 * MINUTE_MS);
   scheduleJob('reconcileLedger', DAY_MS);
 }
