@@ -7,13 +7,16 @@ import tseslint from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.perf-test.tsx', '**/testing/**', 'e2e/**'];
 const TEXT_PROPS = [
-  'accessibilityHint',
-  'accessibilityLabel',
-  'label',
-  'message',
+  '.*[lL]abel',
+  '.*[hH]int',
+  '.*[tT]itle',
+  '.*[mM]essage',
+  'heading',
   'placeholder',
-  'subtitle',
-  'title',
+  'text',
+  'question',
+  'answer',
+  'moneyLocation',
 ];
 
 export default defineConfig(
