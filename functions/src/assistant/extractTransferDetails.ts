@@ -2,8 +2,8 @@ import type { OperationInput, OperationOutput } from '@aljihu/contracts';
 import type { WalletContext } from '../api/context';
 import { loadBanks } from '../catalog/loadCatalog';
 import { analyzeMessage } from './parser/analyzeMessage';
-import { isPastedMessage } from './parser/intents/detectNonRequest';
 import { fillSlots } from './parser/fillSlots';
+import { isPastedMessage } from './parser/intents/detectNonRequest';
 import { parseTarget } from './payees/parseTarget';
 
 export async function extractTransferDetails(

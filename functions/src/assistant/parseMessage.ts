@@ -1,11 +1,12 @@
 import { MAX_MESSAGE_LENGTH } from '@aljihu/contracts';
 import { omitUndefined } from './omitUndefined';
 import { analyzeMessage, type AnalyzedMessage } from './parser/analyzeMessage';
+import type { StatedTime } from './parser/entities/extractSchedule';
+import { extractHistoryQuery, type HistoryQuery } from './parser/extractHistoryQuery';
+import { fillSlots, type Slots } from './parser/fillSlots';
+import { inferMemoryType } from './parser/inferMemoryType';
 import type { Intent } from './parser/intents/classifyIntent';
 import { classifyPayment, type PaymentIntent } from './parser/intents/classifyPayment';
-import { extractHistoryQuery, type HistoryQuery } from './parser/extractHistoryQuery';
-import type { StatedTime } from './parser/entities/extractSchedule';
-import { fillSlots, inferMemoryType, type Slots } from './parser/fillSlots';
 import { findNamedProduct } from './parser/intents/findProduct';
 
 /** The intent of a message, and only the details that its text states. */

@@ -4,8 +4,9 @@ import type {
   OperationInput,
   OperationOutput,
 } from '@aljihu/contracts';
-import { answerBalanceQuery, answerPointsQuery } from './answers/answerBalanceQuery';
+import { answerBalanceQuery } from './answers/answerBalanceQuery';
 import { answerHistoryQuery } from './answers/answerHistoryQuery';
+import { answerPointsQuery } from './answers/answerPointsQuery';
 import type { AssistantContext } from './AssistantContext';
 import { continueAssistantRequest } from './continueAssistantRequest';
 import { applyAnswer } from './conversation/applyAnswer';

@@ -1,6 +1,5 @@
 import type { AssistantReply } from '@aljihu/contracts';
 import type { WalletContext } from '../../api/context';
-import { loadSettings } from '../../settings/loadSettings';
 import { createStatement } from '../conversation/replies';
 
 export async function answerBalanceQuery({
@@ -9,16 +8,4 @@ export async function answerBalanceQuery({
 }: WalletContext): Promise<AssistantReply> {
   const rail = await database.rails.doc(userId).get();
   return createStatement('balance', { parameters: { balanceKobo: rail.data()?.balanceKobo ?? 0 } });
-}
-
-export async function answerPointsQuery({
-  database,
-  userId,
-}: WalletContext): Promise<AssistantReply> {
-  const [account, { pointValueKobo }] = await Promise.all([
-    database.pointsAccounts.doc(userId).get(),
-    loadSettings(database),
-  ]);
-  const points = account.data()?.points ?? 0;
-  return createStatement('points', { parameters: { points, valueKobo: points * pointValueKobo } });
 }

@@ -7,9 +7,9 @@ import {
   type OpenQuestion,
 } from '@aljihu/contracts';
 import type { AnalyzedMessage } from '../parser/analyzeMessage';
+import { fillSlots } from '../parser/fillSlots';
 import { isPaymentIntent } from '../parser/intents/classifyPayment';
 import { isNegated, isOutOfScope, isPastedMessage } from '../parser/intents/detectNonRequest';
-import { fillSlots } from '../parser/fillSlots';
 import { findNamedProduct } from '../parser/intents/findProduct';
 import { hasTag } from '../parser/text/phraseQueries';
 import { PAYMENT_VERBS } from '../parser/text/tagGroups';

@@ -1,8 +1,8 @@
 import type { AssistantRequest } from '@aljihu/contracts';
 import { omitUndefined } from '../omitUndefined';
 import type { ParsedMessage } from '../parseMessage';
-import type { PaymentIntent } from '../parser/intents/classifyPayment';
 import type { Slots } from '../parser/fillSlots';
+import type { PaymentIntent } from '../parser/intents/classifyPayment';
 import { resolveStatedTime } from './resolveStatedTime';
 
 export function createEmptyRequest(goal: AssistantRequest['goal'], text: string): AssistantRequest {

@@ -16,7 +16,8 @@ import {
   type PayeeDirectory,
 } from '../payees/loadKnownPayees';
 import { findMentionedPayees } from '../payees/matchPayees';
-import { askForProvider, resolvePayee } from '../payees/resolvePayee';
+import { askForProvider } from '../payees/payeeQuestions';
+import { resolvePayee } from '../payees/resolvePayee';
 import { resolvePrice, type Price } from './resolvePrice';
 import { selectSource } from './selectSource';
 import { storeDraft } from './storeDraft';

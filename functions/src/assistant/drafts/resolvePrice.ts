@@ -8,7 +8,7 @@ import type { AssistantContext } from '../AssistantContext';
 import type { Question, Resolution } from '../conversation/replies';
 import type { PayeeDirectory } from '../payees/loadKnownPayees';
 import { isMentioned } from '../payees/names';
-import { askForTarget } from '../payees/resolvePayee';
+import { askForTarget } from '../payees/payeeQuestions';
 
 export interface Price {
   amountKobo: number;

@@ -10,7 +10,8 @@ import type { AssistantContext } from '../AssistantContext';
 import { askQuestion, createStatement, type Resolution } from '../conversation/replies';
 import { loadPayeeDirectory } from '../payees/loadKnownPayees';
 import { capitalizeName, isSameName } from '../payees/names';
-import { askForProvider, askForTarget, resolveStatedTarget } from '../payees/resolvePayee';
+import { askForProvider, askForTarget } from '../payees/payeeQuestions';
+import { resolveStatedTarget } from '../payees/resolvePayee';
 import { loadItems, MAX_ITEM_COUNTS } from './loadItems';
 import { storeItem } from './storeItem';
 

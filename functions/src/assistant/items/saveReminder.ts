@@ -50,7 +50,7 @@ export async function saveReminder(
     request.type ??
     (amountKobo === null ? null : (findMentionedPayees(payees, text)[0]?.type ?? null));
   const payload = { type, name, target, providerSlug, amountKobo, dataMegabytes, remindAt };
-  // A message that is sent again after a lost response must not ring twice.
+  // A message that is sent again after a lost response must not create a second reminder.
   const duplicate = reminders.find(
     (reminder) =>
       reminder.text === text &&

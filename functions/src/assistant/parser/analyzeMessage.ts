@@ -1,7 +1,8 @@
 import { isolateRequest } from './clauses/isolateRequest';
-import { classifyIntent, type Intent } from './intents/classifyIntent';
 import { extractEntities, type Entities } from './entities/extractEntities';
-import { normalizeMessage, type Message } from './text/normalizeMessage';
+import { classifyIntent, type Intent } from './intents/classifyIntent';
+import type { Message } from './text/Message';
+import { normalizeMessage } from './text/normalizeMessage';
 
 export interface AnalyzedMessage {
   text: string;

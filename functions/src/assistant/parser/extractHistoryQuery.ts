@@ -5,7 +5,7 @@ import {
 } from '@aljihu/contracts';
 import type { Entities } from './entities/extractEntities';
 import { findNamedProduct } from './intents/findProduct';
-import type { Message } from './text/normalizeMessage';
+import type { Message } from './text/Message';
 import { findPhrases, hasTag } from './text/phraseQueries';
 
 export interface HistoryQuery {

@@ -1,16 +1,11 @@
-import {
-  parsePhoneNumber,
-  suggestAccountNumber,
-  type AssistantPaymentType,
-} from '@aljihu/contracts';
+import { parsePhoneNumber, suggestAccountNumber } from '@aljihu/contracts';
 import { PHONE_ACCOUNT_BANK_SLUGS } from '../vocabulary/banks';
-import type { PaymentIntent } from './intents/classifyPayment';
 import type { Entities } from './entities/extractEntities';
-import { findNamedProduct, isPhoneIdentifier } from './intents/findProduct';
-import type { Tag } from './text/lexicon';
-import type { Message, Span } from './text/normalizeMessage';
-import { findPhrases, hasTag, hasTagAt, isNumberAt, listIndexes } from './text/phraseQueries';
+import type { PaymentIntent } from './intents/classifyPayment';
 import { isNameAndAmount } from './intents/sentencePatterns';
+import type { Tag } from './text/lexicon';
+import type { Message, Span } from './text/Message';
+import { findPhrases, hasTag, hasTagAt, isNumberAt, listIndexes } from './text/phraseQueries';
 
 export interface Slots {
   amountKobo?: number;
@@ -100,27 +95,6 @@ function readRecipientName(
     (type === 'transfer' &&
       (hasTag(message, 'objectPronoun') || isNameAndAmount(message, entities)));
   return name.marker !== 'none' || isRelation || isImplied ? name.text : undefined;
-}
-
-/** Returns the kind of payment that a saved number is for. A phone number is saved as `airtime`. */
-export function inferMemoryType(
-  message: Message,
-  entities: Entities,
-): AssistantPaymentType | undefined {
-  if (entities.bankSlug !== undefined) {
-    return 'transfer';
-  }
-  const product = findNamedProduct(message, entities);
-  if (product !== undefined) {
-    return product === 'data' ? 'airtime' : product;
-  }
-  if (entities.identifiers.some(isPhoneIdentifier) || hasTag(message, 'network')) {
-    return 'airtime';
-  }
-  if (hasTag(message, 'account') || entities.identifiers.some((digits) => digits.length === 10)) {
-    return 'transfer';
-  }
-  return hasTag(message, 'phone', 'ownPhone') ? 'airtime' : undefined;
 }
 
 /** Assigns entities to the slots of one payment type: ten digits are an account or a smartcard. */

@@ -176,6 +176,8 @@ type TimeConcept =
   | 'tomorrow'
   | 'dayAfterTomorrow'
   | 'nextWeek'
+  /** A past time that names no period: "lately", "ago". */
+  | 'recently'
   | 'yesterday'
   | 'thisWeek'
   | 'lastWeek'

@@ -1,5 +1,5 @@
 import type { Tag } from '../text/lexicon';
-import type { Message } from '../text/normalizeMessage';
+import type { Message } from '../text/Message';
 import { getTextAt, hasTagAt, isNumberAt } from '../text/phraseQueries';
 import {
   ACCOUNT_NOUNS,

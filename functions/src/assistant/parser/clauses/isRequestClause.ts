@@ -1,5 +1,5 @@
 import type { Tag } from '../text/lexicon';
-import type { Message, Span } from '../text/normalizeMessage';
+import type { Message, Span } from '../text/Message';
 import {
   hasTagAt,
   hasTagWithin,
@@ -7,113 +7,65 @@ import {
   isNameWordAt,
   isNumberAt,
   isUnknownWordAt,
-  listFollowingIndexes,
   listIndexes,
 } from '../text/phraseQueries';
-import {
-  DURATION_UNITS,
-  MONEY_NOUNS,
-  PAYMENT_VERBS,
-  PREAMBLE_TAGS,
-  PRODUCT_NOUNS,
-} from '../text/tagGroups';
+import { PREAMBLE_TAGS } from '../text/tagGroups';
+import { isPaymentVerbAt } from './isPaymentVerbAt';
 
-const MAX_OBJECT_DISTANCE = 5;
-const PURCHASE_NOUNS: Tag[] = [...PRODUCT_NOUNS, 'bill', 'plan', 'subscription', 'card'];
 const INTRODUCER_TAGS: Tag[] = ['requestFrame', 'imperative', 'move', 'from'];
-const VERB_TAGS: Tag[] = [...PAYMENT_VERBS, 'billHelp'];
+const INTERRUPTING_TAGS: Tag[] = [
+  'person',
+  'goods',
+  'report',
+  'show',
+  'howMuch',
+  'thanks',
+  'freeze',
+];
+const NOUN_LIKE_VERBS: Tag[] = ['transfer', 'recharge', 'subscription', 'airtime'];
+const NEW_SUBJECT_TAGS: Tag[] = ['determiner', 'subordinator', 'account', 'phone', 'ownPhone'];
 
-/** True for "buy fuel" and "I need a charger for my tv". False for "buy Ada 1gb" and "renew it". */
-function hasUnrelatedObject(message: Message, objectIndexes: number[]): boolean {
-  const endOffset = objectIndexes.findIndex((index) => hasTagAt(message, index, 'to', 'for'));
-  const directIndexes = endOffset === -1 ? objectIndexes : objectIndexes.slice(0, endOffset);
+function isPreambleAt(message: Message, index: number): boolean {
   return (
-    !directIndexes.some((index) => hasTagAt(message, index, ...PURCHASE_NOUNS)) &&
-    directIndexes.some(
-      (index) => isUnknownWordAt(message, index) || hasTagAt(message, index, 'goods'),
-    )
-  );
-}
-
-/** A common verb, such as "give" or "need", is a payment verb only with a suitable object. */
-function isPaymentVerbAt(message: Message, index: number): boolean {
-  if (!hasTagAt(message, index, ...VERB_TAGS, 'want', 'move')) {
-    return false;
-  }
-  const verb = { startIndex: index, endIndex: index + 1 };
-  const objectIndexes = listFollowingIndexes(message, verb, MAX_OBJECT_DISTANCE);
-  const hasObject = (tags: Tag[]): boolean =>
-    objectIndexes.some((objectIndex) => hasTagAt(message, objectIndex, ...tags));
-  if (hasTagAt(message, index, 'buy')) {
-    return !hasUnrelatedObject(message, objectIndexes);
-  }
-  if (hasTagAt(message, index, ...VERB_TAGS)) {
-    return true;
-  }
-  if (hasTagAt(message, index, 'want')) {
-    return (
-      hasObject(PRODUCT_NOUNS) &&
-      !hasObject(['show', 'report']) &&
-      !hasUnrelatedObject(message, objectIndexes)
-    );
-  }
-  return (
-    hasObject([...PURCHASE_NOUNS, ...MONEY_NOUNS]) ||
-    (objectIndexes.some((objectIndex) => isNumberAt(message, objectIndex)) &&
-      !hasObject(DURATION_UNITS))
+    (hasTagAt(message, index, ...PREAMBLE_TAGS) || isNumberAt(message, index)) &&
+    !hasTagAt(message, index, ...INTRODUCER_TAGS, 'report') &&
+    !isPaymentVerbAt(message, index)
   );
 }
 
 /** True for "transfer of 5k was declined". False for "transfer 5k my account is 0123456789". */
 function startsWithSubjectNoun(message: Message, clause: Span): boolean {
   const nextIndex = listIndexes(clause).find((index) =>
-    hasTagAt(
-      message,
-      index,
-      'predicate',
-      'determiner',
-      'subordinator',
-      'account',
-      'phone',
-      'ownPhone',
-    ),
+    hasTagAt(message, index, 'predicate', ...NEW_SUBJECT_TAGS),
   );
+  const hasPredicate = nextIndex !== undefined && hasTagAt(message, nextIndex, 'predicate');
   return (
     hasTagAt(message, clause.startIndex, 'nonFiniteVerb') ||
-    (hasTagAt(message, clause.startIndex, 'transfer', 'recharge', 'subscription', 'airtime') &&
-      nextIndex !== undefined &&
-      hasTagAt(message, nextIndex, 'predicate'))
-  );
-}
-
-/** True for "brother", "Ada" and "show" in "I want my brother to pay", "can you show the transfer". */
-function interruptsRequest(message: Message, index: number): boolean {
-  const isOtherPayer =
-    hasTagAt(message, index - 1, 'want') &&
-    isUnknownWordAt(message, index) &&
-    isCapitalizedAt(message, index);
-  return (
-    isOtherPayer ||
-    (hasTagAt(message, index, 'person', 'report', 'show', 'howMuch') &&
-      !hasTagAt(message, index, ...INTRODUCER_TAGS))
-  );
-}
-
-function isPreambleAt(message: Message, index: number): boolean {
-  return (
-    (hasTagAt(message, index, ...PREAMBLE_TAGS) || isNumberAt(message, index)) &&
-    !hasTagAt(message, index, ...VERB_TAGS, ...INTRODUCER_TAGS, 'report')
+    (hasTagAt(message, clause.startIndex, ...NOUN_LIKE_VERBS) && hasPredicate)
   );
 }
 
 function allowsLaterVerb(message: Message, clause: Span): boolean {
+  const { startIndex } = clause;
   const hasSubject =
-    isNameWordAt(message, clause.startIndex) ||
-    hasTagAt(message, clause.startIndex, 'subjectPronoun');
+    isNameWordAt(message, startIndex) || hasTagAt(message, startIndex, 'subjectPronoun');
   return (
-    hasTagAt(message, clause.startIndex, ...INTRODUCER_TAGS) ||
+    hasTagAt(message, startIndex, ...INTRODUCER_TAGS) ||
     (hasTagWithin(message, clause, 'commandForm') && !hasSubject)
   );
+}
+
+/** True for the "Ada" of "I want Ada to pay" and the "show" of "can you show the transfer". */
+function interruptsRequest(message: Message, index: number): boolean {
+  if (!isUnknownWordAt(message, index)) {
+    return (
+      hasTagAt(message, index, ...INTERRUPTING_TAGS) &&
+      !hasTagAt(message, index, ...INTRODUCER_TAGS)
+    );
+  }
+  const isOtherPayer = hasTagAt(message, index - 1, 'want') && isCapitalizedAt(message, index);
+  const isOtherVerb = hasTagAt(message, index - 2, 'want') && hasTagAt(message, index - 1, 'to');
+  return isOtherPayer || isOtherVerb;
 }
 
 /**

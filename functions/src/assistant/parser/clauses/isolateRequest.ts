@@ -1,4 +1,4 @@
-import type { Message } from '../text/normalizeMessage';
+import type { Message } from '../text/Message';
 import { isRequestClause } from './isRequestClause';
 import { maskBackground } from './maskBackground';
 import { omitReportedClauses } from './omitReportedClauses';

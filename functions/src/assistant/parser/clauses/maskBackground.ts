@@ -1,5 +1,5 @@
 import type { Tag } from '../text/lexicon';
-import { createMessage, type Message, type Phrase, type Span } from '../text/normalizeMessage';
+import { createMessage, type Message, type Phrase, type Span } from '../text/Message';
 import {
   hasPunctuationAt,
   hasTagAt,
@@ -28,6 +28,7 @@ const REMARK_TAGS: Tag[] = [
   'remainder',
   'enough',
   'possession',
+  'yesterday',
 ];
 
 function isStatement(message: Message, clause: Span): boolean {

@@ -1,4 +1,4 @@
-import type { Message, Span } from '../text/normalizeMessage';
+import type { Message, Span } from '../text/Message';
 import { hasPunctuationAt, hasTagAt, hasTagWithin, isBoundaryAt } from '../text/phraseQueries';
 
 // Long enough for "told me that" and "gwara m ka".
@@ -39,6 +39,7 @@ function endsInAttribution(message: Message, clauses: Span[]): boolean {
   return (
     lastClause !== undefined &&
     isBoundaryAt(message, lastClause.startIndex - 1) &&
+    clauses.length > 1 &&
     hasTagAt(message, lastClause.endIndex - 1, 'report')
   );
 }

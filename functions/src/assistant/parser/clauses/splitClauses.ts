@@ -1,5 +1,5 @@
 import type { Tag } from '../text/lexicon';
-import type { Message, Span } from '../text/normalizeMessage';
+import type { Message, Span } from '../text/Message';
 import { hasTagAt, isBoundaryAt } from '../text/phraseQueries';
 
 const CLAUSE_START_TAGS: Tag[] = ['please', 'conjunction', 'subjectPronoun', 'requestFrame'];

@@ -1,6 +1,6 @@
 import { MAX_AMOUNT_KOBO, parseNairaAmount } from '@aljihu/contracts';
 import { getLexicon, type Tag } from '../text/lexicon';
-import type { Message, Span } from '../text/normalizeMessage';
+import type { Message, Span } from '../text/Message';
 import { getTextAt, hasTag, hasTagAt } from '../text/phraseQueries';
 import { DURATION_UNITS } from '../text/tagGroups';
 import { readNumber } from './readNumber';

@@ -1,4 +1,4 @@
-import type { Message, Span } from '../text/normalizeMessage';
+import type { Message, Span } from '../text/Message';
 import { getTextAt, hasTagAt } from '../text/phraseQueries';
 import { readNumber, type NumberReading } from './readNumber';
 

@@ -1,11 +1,11 @@
+import type { Message, Span } from '../text/Message';
+import { findPhrases, getTextAt, hasTagAt } from '../text/phraseQueries';
 import { extractAmount, type Amount } from './extractAmount';
 import { extractDataSize } from './extractDataSize';
 import { extractIdentifiers } from './extractIdentifiers';
 import { extractName, type Name } from './extractName';
 import { extractSchedule, type Schedule } from './extractSchedule';
 import { maskSpans } from './maskSpans';
-import type { Message, Span } from '../text/normalizeMessage';
-import { findPhrases, getTextAt, hasTagAt } from '../text/phraseQueries';
 
 export interface Entities {
   /** The distinct phone, account, meter and smartcard numbers, as digits. */

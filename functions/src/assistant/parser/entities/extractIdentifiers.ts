@@ -1,5 +1,5 @@
 import { parsePhoneNumber } from '@aljihu/contracts';
-import type { Message, Span } from '../text/normalizeMessage';
+import type { Message, Span } from '../text/Message';
 import { getTextAt, hasTagAt, listIndexes } from '../text/phraseQueries';
 
 /** A phone, account, meter or smartcard number. */

@@ -1,6 +1,6 @@
 import { MAX_PAYEE_NAME_LENGTH } from '@aljihu/contracts';
 import type { Tag } from '../text/lexicon';
-import type { Message, Span } from '../text/normalizeMessage';
+import type { Message, Span } from '../text/Message';
 import {
   findPhrases,
   getTextAt,
@@ -23,7 +23,17 @@ export interface Name extends Span {
 }
 
 const MAX_NAME_WORD_COUNT = 4;
-const VERBS: Tag[] = ['transfer', 'send', 'move', 'pay', 'recharge', 'buy', 'pastPayment', 'owe'];
+const VERBS: Tag[] = [
+  'transfer',
+  'send',
+  'move',
+  'pay',
+  'recharge',
+  'buy',
+  'pastPayment',
+  'owe',
+  'save',
+];
 const OWNED_NOUNS: Tag[] = ['phone', 'account', 'power', 'cable', 'cableBiller'];
 
 function isLikelyName(message: Message, index: number): boolean {

@@ -1,10 +1,10 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@aljihu/contracts';
-import { extractTimeOfDay, type TimeOfDay } from './extractTimeOfDay';
 import type { Tag } from '../text/lexicon';
-import { maskSpans } from './maskSpans';
-import type { Message, Span } from '../text/normalizeMessage';
+import type { Message, Span } from '../text/Message';
 import { findPhrases, getTextAt, hasSequence, hasTag, hasTagAt } from '../text/phraseQueries';
 import { DAY_PARTS } from '../text/tagGroups';
+import { extractTimeOfDay, type TimeOfDay } from './extractTimeOfDay';
+import { maskSpans } from './maskSpans';
 import { readNumber } from './readNumber';
 
 /** A future time as the message states it. The parser has no clock, so it is relative. */

@@ -1,5 +1,5 @@
 import type { Tag } from '../text/lexicon';
-import type { Message, Span } from '../text/normalizeMessage';
+import type { Message, Span } from '../text/Message';
 import { getTextAt, hasTag, hasTagAt } from '../text/phraseQueries';
 import { readNumber } from './readNumber';
 

@@ -1,4 +1,4 @@
-import type { Message, Span } from '../text/normalizeMessage';
+import type { Message, Span } from '../text/Message';
 import { listIndexes } from '../text/phraseQueries';
 
 /** Blanks the tokens that one extractor has read, so that the next cannot read them again. */

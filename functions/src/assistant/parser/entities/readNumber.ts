@@ -1,5 +1,5 @@
 import { getLexicon, type NumeralGrammar } from '../text/lexicon';
-import type { Message } from '../text/normalizeMessage';
+import type { Message } from '../text/Message';
 import { getTextAt } from '../text/phraseQueries';
 
 export interface NumberReading {

@@ -1,8 +1,9 @@
 import { ASSISTANT_PAYMENT_TYPES, type AssistantPaymentType } from '@aljihu/contracts';
 import type { Entities } from '../entities/extractEntities';
-import { findImpliedProduct, findNamedProduct } from './findProduct';
-import type { Message } from '../text/normalizeMessage';
+import type { Message } from '../text/Message';
 import { countUnknownWords, hasSequence, hasTag } from '../text/phraseQueries';
+import { MONEY_NOUNS } from '../text/tagGroups';
+import { findImpliedProduct, findNamedProduct } from './findProduct';
 import {
   hasRecipient,
   isFullyRecognized,
@@ -10,7 +11,6 @@ import {
   isProductOnlyPurpose,
   movesMoney,
 } from './sentencePatterns';
-import { MONEY_NOUNS } from '../text/tagGroups';
 
 /** `bill` is a bill whose kind is unstated or unsupported. */
 export type PaymentIntent = AssistantPaymentType | 'bill';
@@ -31,6 +31,7 @@ function requestsTransfer(message: Message, entities: Entities): boolean {
   if (hasTag(message, 'send', 'pay')) {
     const namesOnlyRecipient =
       isFullyRecognized(message, entities) &&
+      !hasSequence(message, ['send'], ['card'], 3) &&
       (name?.marker === 'to' || (hasRecipient(entities) && hasTag(message, 'pay')));
     return hasAmount || hasAccount || hasTag(message, ...MONEY_NOUNS) || namesOnlyRecipient;
   }

@@ -1,5 +1,5 @@
 import type { Tag } from '../text/lexicon';
-import type { Message } from '../text/normalizeMessage';
+import type { Message } from '../text/Message';
 import {
   findPhrases,
   getTextAt,
@@ -21,6 +21,7 @@ const OUT_OF_SCOPE_TAGS: Tag[] = [
   'pastQuestion',
   'pastPayment',
   'addressee',
+  'yesterday',
 ];
 
 /** Tells whether a message is a bank alert, a receipt or a scam that the user has pasted. */
@@ -44,6 +45,14 @@ export function isNegated(message: Message): boolean {
     ) ||
     (hasSequence(message, ['negator', 'prohibitive'], ['want', 'move'], 1) &&
       !hasTag(message, 'loss', 'status'))
+  );
+}
+
+/** "If I withdraw 5k, how much will remain?" still asks for the balance. */
+export function isHypothetical(message: Message): boolean {
+  return (
+    hasTag(message, 'hypothetical') &&
+    !hasTag(message, 'remainder', 'enough', 'balance', 'points', 'history')
   );
 }
 

@@ -1,9 +1,9 @@
 import { SPENDING_PERIODS } from '@aljihu/contracts';
-import { isQuestion } from './detectNonRequest';
 import type { Entities } from '../entities/extractEntities';
-import type { Message } from '../text/normalizeMessage';
+import type { Message } from '../text/Message';
 import { countUnknownWords, hasSequence, hasTag } from '../text/phraseQueries';
 import { ACCOUNT_NOUNS, MONEY_NOUNS, PAYMENT_VERBS, PRODUCT_NOUNS } from '../text/tagGroups';
+import { isQuestion } from './detectNonRequest';
 
 const PAST_PERIODS = SPENDING_PERIODS.filter((period) => period !== 'today');
 
@@ -42,16 +42,18 @@ function asksForToken(message: Message, { hasAmount, identifiers }: Entities): b
 
 /** True for "what is on my card this month", which has no verb of spending. */
 function asksAboutPeriod(message: Message): boolean {
-  const namesSubject = hasTag(message, 'howMuch')
-    ? hasTag(message, 'money', 'pastPayment', 'transfer', ...PRODUCT_NOUNS) &&
-      !hasTag(message, 'possession')
-    : hasTag(message, 'question', 'show') &&
-      hasTag(message, 'card', 'pastPayment') &&
-      !hasTag(message, ...PAYMENT_VERBS);
+  const namesPayments =
+    hasTag(message, 'card', 'pastPayment') ||
+    (hasTag(message, 'money', 'bill', 'payment', ...PRODUCT_NOUNS) &&
+      !hasTag(message, 'possession'));
+  const isQuery =
+    hasTag(message, 'howMuch') ||
+    (hasTag(message, 'question', 'show') && !hasTag(message, ...PAYMENT_VERBS));
   return (
-    namesSubject &&
-    hasTag(message, ...PAST_PERIODS) &&
-    !hasTag(message, 'balance', 'remainder', 'price', 'foreignCurrency')
+    namesPayments &&
+    isQuery &&
+    hasTag(message, ...PAST_PERIODS, 'recently') &&
+    !hasTag(message, 'balance', 'remainder', 'enough', 'price', 'inquiry', 'foreignCurrency')
   );
 }
 
@@ -97,7 +99,9 @@ function asksAboutFunds(message: Message): boolean {
       hasSequence(message, ['show'], ['account', 'rail'], 3) && !hasOtherTopic(message);
     return (
       (asksToCheck ||
-        (hasAccount && hasTag(message, 'money') && hasTag(message, 'howMuch', 'show'))) &&
+        (hasAccount &&
+          hasTag(message, 'money') &&
+          hasTag(message, 'howMuch', 'show', 'question'))) &&
       !hasTag(message, 'inquiry', 'unsupported', 'phone', 'card', 'move')
     );
   }
@@ -123,4 +127,12 @@ export function asksAboutBalance(message: Message, { hasAmount }: Entities): boo
   return hasTag(message, 'remainder', 'enough')
     ? asksAboutRemainder(message)
     : asksAboutFunds(message);
+}
+
+/** Igbo's "akara m" means both "my points" and "my line". */
+export function asksAboutPoints(message: Message): boolean {
+  return (
+    hasTag(message, 'points') &&
+    !(hasTag(message, 'ownPhone') && hasTag(message, ...PAYMENT_VERBS, ...PRODUCT_NOUNS, 'move'))
+  );
 }

@@ -1,6 +1,6 @@
 import { parsePhoneNumber, type AssistantPaymentType } from '@aljihu/contracts';
 import type { Entities } from '../entities/extractEntities';
-import type { Message } from '../text/normalizeMessage';
+import type { Message } from '../text/Message';
 import { findPhrases, hasSequence, hasTag, hasTagAt } from '../text/phraseQueries';
 import { PAYMENT_VERBS } from '../text/tagGroups';
 

@@ -1,7 +1,7 @@
 import { isDetailAt } from '../clauses/isDetailAt';
 import type { Entities } from '../entities/extractEntities';
 import type { Tag } from '../text/lexicon';
-import type { Message } from '../text/normalizeMessage';
+import type { Message } from '../text/Message';
 import {
   findPhrases,
   hasSequence,

@@ -1,5 +1,5 @@
 import type { Entities } from '../entities/extractEntities';
-import type { Message } from '../text/normalizeMessage';
+import type { Message } from '../text/Message';
 import {
   countUnknownWords,
   findPhrases,

@@ -1,12 +1,12 @@
 import { getLexicon, type Tag } from './lexicon';
-import type { Message, Phrase, Span } from './normalizeMessage';
+import type { Message, Phrase, Span } from './Message';
 
 export function findPhrases(message: Message, ...tags: Tag[]): Phrase[] {
-  return message.phrases.filter((phrase) => tags.includes(phrase.tag));
+  return hasTag(message, ...tags) ? message.phrases.filter(({ tag }) => tags.includes(tag)) : [];
 }
 
 export function hasTag(message: Message, ...tags: Tag[]): boolean {
-  return message.phrases.some((phrase) => tags.includes(phrase.tag));
+  return tags.some((tag) => message.tags.has(tag));
 }
 
 export function hasTagAt(message: Message, index: number, ...tags: Tag[]): boolean {
