@@ -1,6 +1,7 @@
 import { startTestBackend } from '@aljihu/dev/harness/startTestBackend';
 import { expect, test } from 'vitest';
 import { consumeRateLimit } from './consumeRateLimit';
+import { findOperationEntry, startOperationTest } from './testing/startOperationTest';
 
 const RATE_LIMIT = { name: 'lookup', maxRequestCount: 1, windowMs: 60_000 };
 
@@ -41,4 +42,27 @@ test('concurrent requests cannot exceed maxRequestCount', async () => {
   );
 
   expect(results.filter(({ status }) => status === 'fulfilled').length).toBeLessThanOrEqual(1);
+});
+
+test.each([
+  ['resolveAccount', 100],
+  ['validateCustomer', 100],
+  ['createQuote', 200],
+  ['listPlans', 400],
+  ['getCheckout', 400],
+  ['refreshTransaction', 400],
+  ['createCardForm', 15],
+  ['createCardPinToken', 30],
+  ['createCardDetailsPage', 30],
+  ['submitVerification', 10],
+])('%s is refused after %i requests', async (operation, maxRequestCount) => {
+  const { backend, user, input } = await startOperationTest(findOperationEntry(operation));
+  await user.client[operation](input);
+  const counters = await backend.database.rateLimits.listDocuments();
+  await Promise.all(
+    counters.map((counter) => counter.update({ requestCount: maxRequestCount - 1 })),
+  );
+  await user.client[operation](input);
+
+  await expect(user.client[operation](input)).rejects.toMatchObject({ code: 'rate_limited' });
 });

@@ -1,5 +1,9 @@
 import { SAMPLE_SELFIE_BASE64 } from '@aljihu/dev/fakes/sampleSelfie';
+import { spendOnCard } from '@aljihu/dev/harness/builders/cardSpend';
+import { createUserWithIssuedCard } from '@aljihu/dev/harness/builders/cards';
+import { topUpRail } from '@aljihu/dev/harness/builders/payments';
 import { OPERATION_ENTRIES } from '@aljihu/dev/harness/createTestDevice';
+import { startTestBackend } from '@aljihu/dev/harness/startTestBackend';
 import { dumpDatabase } from '@aljihu/dev/operations/dumpDatabase';
 import { expect, test } from 'vitest';
 import { partnerEndpoints } from '../partner/wire/endpoints';
@@ -52,6 +56,18 @@ test.each(OPERATION_ENTRIES)(
     await expectNoPrivateData(operationTest);
   },
 );
+
+test('a purchase on an issued card leaves no private data in the database or logs', async () => {
+  const backend = await startTestBackend();
+  const user = await createUserWithIssuedCard(backend);
+  await topUpRail(user, 100_000);
+  const { authorizationId } = await spendOnCard(backend, user.issuedCard, { amountKobo: 100_000 });
+
+  await backend.sandbox.settleAuthorization(authorizationId);
+  await backend.deliverWebhooks();
+
+  await expectNoPrivateData({ backend, user, input: {} });
+});
 
 test.each([
   'requestSignInCode',

@@ -1,16 +1,17 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@aljihu/contracts';
 import { registerPushToken } from '@aljihu/dev/harness/builders/access';
-import { createUserWithIssuedCard } from '@aljihu/dev/harness/builders/cards';
 import {
   answerAuthorizationRequest,
   createAuthorizationRequest,
   spendOnCard,
 } from '@aljihu/dev/harness/builders/cardSpend';
-import { fetchBalances, topUpRail } from '@aljihu/dev/harness/builders/payments';
+import { createUserWithIssuedCard } from '@aljihu/dev/harness/builders/cards';
+import { fetchBalances, sendTransfer, topUpRail } from '@aljihu/dev/harness/builders/payments';
 import { startTestBackend } from '@aljihu/dev/harness/startTestBackend';
 import { expect, test } from 'vitest';
 import { expectLedgers } from '../payments/testing/expectLedgers';
 import { listCaseKinds } from '../payments/testing/storedRecords';
+import { getSettingsReference } from '../settings/loadSettings';
 
 const BALANCE_KOBO = 500_000;
 const PURCHASE = { amountKobo: 300_000, merchantName: 'Mama Put Kitchen' };
@@ -178,6 +179,14 @@ test.each([
 
   expect(authorization.status).toBe('declined');
   expect(backend.pushSender.pushes.at(-1)?.body).toContain(expectedText);
+});
+
+test("a purchase above the tier's remaining daily limit is declined", async () => {
+  const { backend, user, card } = await createCardholder();
+  await getSettingsReference(backend.database).set({ verifiedTier: { dailyLimitKobo: 400_000 } });
+  await sendTransfer(user, { amountKobo: 100_001 });
+
+  expect(await spendOnCard(backend, card, PURCHASE)).toMatchObject({ status: 'declined' });
 });
 
 test('a removed card is declined, even if the partner missed its termination', async () => {

@@ -7,12 +7,3 @@ test('requires recovery set-up before the form opens', async () => {
 
   await expect(client.createCardForm({})).rejects.toMatchObject({ code: 'recovery_required' });
 });
-
-test('refuses the 16th form in an hour', async () => {
-  const { client } = await createUser(await startTestBackend());
-  for (let index = 0; index < 15; index += 1) {
-    await client.createCardForm({});
-  }
-
-  await expect(client.createCardForm({})).rejects.toMatchObject({ code: 'rate_limited' });
-});

@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@aljihu/contracts';
 import { createUser } from '@aljihu/dev/harness/builders/access';
-import { addCard } from '@aljihu/dev/harness/builders/cards';
+import { addCard, createUserWithIssuedCard } from '@aljihu/dev/harness/builders/cards';
 import {
   buildTransferRequest,
   getCardSource,
@@ -13,12 +13,17 @@ import { createAccountNumber } from '@aljihu/dev/sandbox/testData';
 import { describe, expect, test } from 'vitest';
 import { startPaymentTest } from './testing/startPaymentTest';
 
-test('₦50 passes, and ₦49.99 does not', async () => {
+test('₦50 is accepted', async () => {
   const { user } = await startPaymentTest();
 
-  await expect(
-    user.client.createQuote(buildTransferRequest({ amountKobo: 5_000 })),
-  ).resolves.toMatchObject({ totalKobo: 5_000 });
+  const quote = await user.client.createQuote(buildTransferRequest({ amountKobo: 5_000 }));
+
+  expect(quote.totalKobo).toBe(5_000);
+});
+
+test('₦49.99 is refused', async () => {
+  const { user } = await startPaymentTest();
+
   await expect(
     user.client.createQuote(buildTransferRequest({ amountKobo: 4_999 })),
   ).rejects.toMatchObject({ code: 'amount_below_minimum', parameters: { minAmountKobo: 5_000 } });
@@ -91,6 +96,14 @@ describe('source', () => {
     backend.clock.setTime(Date.UTC(user.card.expiryYear + 1, 1));
 
     await expect(sendTransfer(user)).rejects.toMatchObject({ code: 'card_expired' });
+  });
+
+  test('an issued card is not a source', async () => {
+    const user = await createUserWithIssuedCard(await startTestBackend());
+
+    await expect(
+      sendTransfer(user, { source: getCardSource(user.issuedCard) }),
+    ).rejects.toMatchObject({ code: 'not_found' });
   });
 
   test('the Rail is refused with its balance when that is too low', async () => {

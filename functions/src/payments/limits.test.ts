@@ -4,8 +4,10 @@ import { verifyUser } from '@aljihu/dev/harness/builders/cards';
 import {
   buildTransferRequest,
   createPaymentAttempt,
+  earnInvitePoints,
   fetchBalances,
   RAIL_SOURCE,
+  redeemPoints,
   sendPendingTransfer,
   sendTransfer,
   topUpRail,
@@ -120,6 +122,16 @@ describe('Rail maximum', () => {
     await topUpRail(user, 400_000);
 
     expect((await topUpRail(user, 500_000)).status).toBe('success');
+  });
+
+  test('a redemption cannot exceed it', async () => {
+    const { backend, user } = await startPaymentTest({
+      settings: SMALL_RAIL_SETTINGS,
+      balanceKobo: 500_000,
+    });
+    await earnInvitePoints(backend, user);
+
+    await expect(redeemPoints(user, 50)).rejects.toMatchObject({ code: 'rail_limit_exceeded' });
   });
 
   test('returned money ignores it', async () => {

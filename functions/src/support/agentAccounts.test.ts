@@ -4,6 +4,7 @@ import { createUser } from '@aljihu/dev/harness/builders/access';
 import { createTestDevice } from '@aljihu/dev/harness/createTestDevice';
 import { startTestBackend } from '@aljihu/dev/harness/startTestBackend';
 import { expect, test } from 'vitest';
+import { dispatchSupportCall } from '../api/dispatchSupportCall';
 import { createAgentAccount, removeAgentAccount } from './agentAccounts';
 import { startWithAgent } from './testing/caseBuilders';
 
@@ -47,6 +48,32 @@ test("a removed agent's unexpired token fails every support operation", async ()
   await removeAgentAccount(backend.auth, agent.email);
 
   await expectEveryOperationRefused(agent, 'permission_denied');
+});
+
+test("a disabled agent's token fails every support operation", async () => {
+  const { backend, agent } = await startWithAgent();
+
+  await backend.auth.updateUser(agent.agentId, { disabled: true });
+
+  await expectEveryOperationRefused(agent, 'permission_denied');
+});
+
+test('a token from before a revocation is refused', async () => {
+  const { backend, agent } = await startWithAgent();
+  const token = { uid: agent.agentId, email: agent.email, role: 'support', auth_time: 1 };
+  const data = { operation: 'listCases', input: { isResolved: false } };
+
+  await backend.auth.revokeRefreshTokens(agent.agentId);
+
+  await expect(
+    dispatchSupportCall(backend, { data, token, ipAddress: '127.0.0.1' }),
+  ).rejects.toThrow('is revoked');
+});
+
+test("an agent's token fails a wallet operation", async () => {
+  const { agent } = await startWithAgent();
+
+  await expect(agent.client.getHomeSummary({})).rejects.toMatchObject({ code: 'unauthenticated' });
 });
 
 test("a wallet user's token fails every support operation", async () => {
