@@ -31,6 +31,6 @@ export interface Dependencies {
   pollScheduler: PollScheduler;
   pushSender: PushSender;
   logger: Logger;
-  /** HMAC key for stored hashes of one-time codes and BVNs. */
+  /** HMAC key for stored hashes of one-time codes, rate limit subjects and BVN fingerprints. */
   hashSecret: string;
 }

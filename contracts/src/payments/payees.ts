@@ -8,7 +8,9 @@ export const bankSchema = z.object({
   bankCode: z.string(),
   slug: z.string(),
   name: z.string(),
+  /** The 3-digit or 5-digit code in the NUBAN check digit, when the bank uses one. */
   checkCode: z.string().nullable(),
+  /** True when account numbers are phone numbers without the leading zero. */
   usesPhoneNumbers: z.boolean(),
 });
 
@@ -31,6 +33,7 @@ export const planSchema = z.object({
   name: z.string(),
   amountKobo: koboSchema,
   validityDays: z.int(),
+  /** Set for a data plan, where 1 GB is 1024. */
   megabytes: z.number().nullable(),
 });
 
@@ -46,6 +49,7 @@ export const customerSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('smartcard'),
     name: z.string(),
+    /** The current bouquet. */
     planId: z.string(),
     planName: z.string(),
     dueAt: timestampSchema,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@aljihu/contracts';
 import type { Database } from '@aljihu/functions/src/database/createDatabase';
+import { deriveId } from '@aljihu/functions/src/database/deriveId';
 import { loadOwnedDocument } from '@aljihu/functions/src/database/loadDocuments';
 import { buildTransactionSearchTokens } from '@aljihu/functions/src/payments/commit/buildTransactionSearchTokens';
 import { createAccountNumber, getHolderName } from '../../sandbox/testData';
@@ -24,7 +25,7 @@ export async function writeHistory(
   const { id: modelId, target: modelTarget } = await sendTransfer(user);
   const transfer = await loadOwnedDocument(database.transactions.doc(modelId), userId);
   const getRecipientId = (accountNumber: string): string =>
-    `${userId}_${GTBANK_CODE}_${accountNumber}`;
+    deriveId(userId, GTBANK_CODE, accountNumber);
   const recipient = await loadOwnedDocument(
     database.recipients.doc(getRecipientId(modelTarget)),
     userId,

@@ -1,5 +1,5 @@
-import { MINUTE_MS } from '@aljihu/contracts';
-import type { CardBrand, CardForm } from '@aljihu/functions/src/partner/PaymentsPartner';
+import { MINUTE_MS, type CardBrand } from '@aljihu/contracts';
+import type { CardForm } from '@aljihu/functions/src/partner/PaymentsPartner';
 import type { EndpointReply } from '@aljihu/functions/src/partner/wire/endpoints';
 import { createId, deriveId } from '../identifiers';
 import { isCardActivated } from '../operations/findOperations';

@@ -1,5 +1,4 @@
-import { cleanPastedText } from '@aljihu/contracts';
-import type { CardBrand } from '@aljihu/functions/src/partner/PaymentsPartner';
+import { cleanPastedText, type CardBrand } from '@aljihu/contracts';
 import { computeLuhnCheckDigit } from '../testData';
 
 /** The card form's fields, as typed. */

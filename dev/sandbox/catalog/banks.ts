@@ -1,4 +1,5 @@
-import type { AccountResolution, Bank } from '@aljihu/functions/src/partner/PaymentsPartner';
+import type { Bank } from '@aljihu/contracts';
+import type { AccountResolution } from '@aljihu/functions/src/partner/PaymentsPartner';
 import { getHolderName, getNumberOutcome } from '../testData';
 
 const BANK_ROWS: [slug: string, name: string, bankCode: string, checkCode: string | null][] = [

@@ -1,4 +1,5 @@
-import type { Biller, BillKind } from '@aljihu/functions/src/partner/PaymentsPartner';
+import type { BillKind } from '@aljihu/contracts';
+import type { Biller } from '@aljihu/functions/src/partner/PaymentsPartner';
 
 type BillerRow = [slug: string, name: string, minAmountKobo: number];
 

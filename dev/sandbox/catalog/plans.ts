@@ -1,4 +1,4 @@
-import type { Plan } from '@aljihu/functions/src/partner/PaymentsPartner';
+import type { Plan } from '@aljihu/contracts';
 import type { SandboxState } from '../sandboxState';
 
 type DataRow = [megabytes: number, validityDays: number, amountKobo: number];

@@ -1,9 +1,5 @@
-import { DAY_MS } from '@aljihu/contracts';
-import type {
-  Biller,
-  Customer,
-  CustomerValidation,
-} from '@aljihu/functions/src/partner/PaymentsPartner';
+import { DAY_MS, type Customer } from '@aljihu/contracts';
+import type { Biller, CustomerValidation } from '@aljihu/functions/src/partner/PaymentsPartner';
 import type { SandboxState } from '../sandboxState';
 import { getHolderName, getNumberOutcome } from '../testData';
 import { findBiller } from './billers';

@@ -5,6 +5,7 @@ import {
   type OperationOutput,
 } from '@aljihu/contracts';
 import type { WalletContext } from '../api/context';
+import { queryDocuments } from '../database/queryDocuments';
 import { getMonthSummary } from './getMonthSummary';
 import { planActivityQuery } from './planActivityQuery';
 
@@ -18,12 +19,11 @@ export async function listTransactions(
   const { query, predicates } = planActivityQuery(context, filters);
   const readLimit = predicates.length === 0 ? ACTIVITY_PAGE_SIZE + 1 : MAX_SCANNED_COUNT;
   const pageQuery = cursor ? query.startAfter(cursor.createdAt, cursor.id) : query;
-  const [snapshots, currentMonth] = await Promise.all([
-    pageQuery.limit(readLimit).get(),
+  const [scanned, currentMonth] = await Promise.all([
+    queryDocuments(pageQuery.limit(readLimit)),
     cursor ? null : getMonthSummary(context, { month: getLagosMonth(context.clock.now()) }),
   ]);
 
-  const scanned = snapshots.docs.map((snapshot) => snapshot.data());
   const matches = scanned.filter((transaction) =>
     predicates.every((predicate) => predicate(transaction)),
   );

@@ -45,7 +45,7 @@ function buildDateRangeQuery(
 
 /**
  * Without search text, Firestore applies every filter. With it, Firestore applies one token and the
- * date range: each index on searchTokens costs one entry per token, so there is only one such index.
+ * date range: each index on searchTokens costs one entry per token, so search uses only one.
  */
 export function planActivityQuery(context: WalletContext, filters: ActivityFilters): QueryPlan {
   const dateRangeQuery = buildDateRangeQuery(context, filters);

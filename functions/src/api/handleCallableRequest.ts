@@ -12,7 +12,7 @@ import {
 import type { Dependencies } from '../dependencies';
 import { dispatchCall } from './dispatchCall';
 
-// Clients read details.code. The callable status only gives monitoring a fitting HTTP status.
+// Clients read details.code. The callable status only sets the HTTP status that monitoring sees.
 const CALLABLE_STATUSES: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   invalid_input: 'invalid-argument',
   unauthenticated: 'unauthenticated',

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Transaction } from 'firebase-admin/firestore';
+import type { Transaction as FirestoreTransaction } from 'firebase-admin/firestore';
 import type { UserDocument } from '../database/accessCollections';
 import type { Database } from '../database/createDatabase';
 import { generateReadableCode } from './generateReadableCode';
@@ -8,7 +8,7 @@ const INVITE_CODE_LENGTH = 6;
 
 async function findUnusedInviteCode(
   database: Database,
-  firestoreTransaction: Transaction,
+  firestoreTransaction: FirestoreTransaction,
 ): Promise<string> {
   const inviteCode = generateReadableCode(INVITE_CODE_LENGTH);
   const snapshot = await firestoreTransaction.get(database.inviteCodes.doc(inviteCode));
@@ -18,7 +18,7 @@ async function findUnusedInviteCode(
 /** Reads and then writes in firestoreTransaction, so the caller's reads must precede it. */
 export async function createAccount(
   database: Database,
-  firestoreTransaction: Transaction,
+  firestoreTransaction: FirestoreTransaction,
   fields: Pick<UserDocument, 'phone' | 'language' | 'createdAt'>,
 ): Promise<UserDocument> {
   const user: UserDocument = {

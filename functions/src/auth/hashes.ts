@@ -9,6 +9,9 @@ export function computeSha256(value: string): string {
   return createHash('sha256').update(value).digest('hex');
 }
 
+/** Compares in constant time. */
 export function isSameHash(firstHash: string, secondHash: string): boolean {
-  return timingSafeEqual(Buffer.from(firstHash), Buffer.from(secondHash));
+  const firstBytes = Buffer.from(firstHash);
+  const secondBytes = Buffer.from(secondHash);
+  return firstBytes.length === secondBytes.length && timingSafeEqual(firstBytes, secondBytes);
 }

@@ -20,7 +20,7 @@ export async function requestSignInCode(
   );
   assertDeviceNotRevoked(device);
 
-  // A trusted key has its own quota, so a stranger's requests cannot block the owner.
+  // A trusted key has its own quota, so requests from other keys cannot block the owner.
   const quotaOwner = device?.status === 'trusted' ? deviceId : (account?.userId ?? phone);
   await consumeSmsQuota(context, `signIn:${quotaOwner}`);
 

@@ -1,10 +1,10 @@
 import { ApiError, type OperationInput, type OperationOutput } from '@aljihu/contracts';
 import type { WalletContext } from '../api/context';
 import type { CardDocument } from '../database/cardCollections';
+import { deriveId } from '../database/deriveId';
 import { loadDocuments, requireOwnedDocument } from '../database/loadDocuments';
 import type { CardForm } from '../partner/PaymentsPartner';
 import type { TransactionCommit } from '../payments/commit/commitChange';
-import { deriveTransactionId } from '../payments/deriveTransactionId';
 import { loadPaymentResult } from '../payments/loadPaymentResult';
 import { resumeTransaction } from '../payments/resumeTransaction';
 import { startCardFee } from '../payments/startCardFee';
@@ -13,7 +13,7 @@ import type { Settings } from '../settings/settingsSchema';
 import { buildNewCardFields } from './buildNewCardFields';
 import { closeCardFormOnRefusal } from './closeCardForm';
 import { requireAddableCard } from './fundingCardRules';
-import { loadUnremovedCards } from './loadActiveCards';
+import { loadUnremovedCards } from './loadCards';
 
 interface CardAddition extends OperationInput<'addCard'> {
   transactionId: string;
@@ -75,7 +75,7 @@ export async function addCard(
   );
   const form = requireOwnedDocument(storedForm, userId);
   const settings = applySettingsDefaults(storedSettings);
-  const transactionId = deriveTransactionId('card_fee', form.id);
+  const transactionId = deriveId('card_fee', form.id);
   const partnerForm = await partner.cardForms.getForm(form.partnerFormId);
 
   const commit = await closeCardFormOnRefusal(context, form, () =>

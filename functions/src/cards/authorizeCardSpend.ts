@@ -1,24 +1,13 @@
 import { ApiError } from '@aljihu/contracts';
-import type { TransactionDocument } from '../database/paymentCollections';
 import type { CardDocument } from '../database/cardCollections';
+import type { TransactionDocument } from '../database/paymentCollections';
+import { findDocument } from '../database/queryDocuments';
 import type { Dependencies } from '../dependencies';
 import type { AuthorizationDecision, CardAuthorization } from '../partner/PaymentsPartner';
 import { holdCardSpend } from '../payments/holdCardSpend';
 import { scheduleNextPoll } from '../payments/scheduleNextPoll';
-import { requireActiveCard } from './cardRules';
+import { loadActiveCard } from './loadCards';
 import { notifyDeclinedSpend } from './notifyDeclinedSpend';
-
-async function findIssuedCard(
-  { database }: Dependencies,
-  cardToken: string,
-): Promise<CardDocument | undefined> {
-  const snapshots = await database.cards
-    .where('partnerToken', '==', cardToken)
-    .where('kind', '==', 'issued')
-    .limit(1)
-    .get();
-  return snapshots.docs[0]?.data();
-}
 
 /** Reads the card again under a lock, so that a concurrent freeze or removal declines the spend. */
 function commitHold(
@@ -28,8 +17,7 @@ function commitHold(
 ): Promise<TransactionDocument> {
   const { database } = dependencies;
   return database.firestore.runTransaction(async (firestoreTransaction) => {
-    const snapshot = await firestoreTransaction.get(database.cards.doc(id));
-    const card = requireActiveCard(snapshot.data(), userId);
+    const card = await loadActiveCard({ database, userId }, id, firestoreTransaction);
     return holdCardSpend(dependencies, firestoreTransaction, { card, authorization });
   });
 }
@@ -39,7 +27,11 @@ export async function authorizeCardSpend(
   dependencies: Dependencies,
   authorization: CardAuthorization,
 ): Promise<AuthorizationDecision> {
-  const card = await findIssuedCard(dependencies, authorization.cardToken);
+  const card = await findDocument(
+    dependencies.database.cards
+      .where('partnerToken', '==', authorization.cardToken)
+      .where('kind', '==', 'issued'),
+  );
   if (card?.status !== 'active') {
     return { isApproved: false, reason: 'not_found' };
   }

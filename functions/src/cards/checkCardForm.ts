@@ -3,7 +3,7 @@ import type { WalletContext } from '../api/context';
 import { loadOwnedDocument } from '../database/loadDocuments';
 import { closeCardFormOnRefusal } from './closeCardForm';
 import { requireAddableCard } from './fundingCardRules';
-import { loadUnremovedCards } from './loadActiveCards';
+import { loadUnremovedCards } from './loadCards';
 
 /** Called when the browser closes, so that the user learns of a refusal before the prompt. */
 export async function checkCardForm(

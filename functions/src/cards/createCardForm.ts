@@ -1,10 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, type OperationOutput } from '@aljihu/contracts';
 import { consumeRateLimit, type RateLimit } from '../api/consumeRateLimit';
 import type { WalletContext } from '../api/context';
 import { loadUser } from '../profile/loadUser';
 import { assertRecoverySetUp } from '../recovery/assertRecoverySetUp';
 import { assertBelowMaxCardCount } from './cardRules';
-import { loadUnremovedCards } from './loadActiveCards';
+import { loadUnremovedCards } from './loadCards';
 
 const RETURN_URL = 'aljihu://card-form';
 const FORM_RETENTION_MS = 90 * DAY_MS;
@@ -23,7 +24,7 @@ export async function createCardForm(
   assertBelowMaxCardCount(cards, 'funding');
 
   const partnerForm = await partner.cardForms.createForm({ returnUrl: RETURN_URL });
-  const formReference = database.cardForms.doc();
+  const formReference = database.cardForms.doc(randomUUID());
   await formReference.create({
     id: formReference.id,
     userId,

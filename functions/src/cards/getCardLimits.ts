@@ -2,8 +2,8 @@ import { getLagosDay, type OperationInput, type OperationOutput } from '@aljihu/
 import type { WalletContext } from '../api/context';
 import { loadDocuments } from '../database/loadDocuments';
 import { getDailyUsageReference } from '../payments/loadWallet';
-import { loadCardLimitBounds } from './cardLimitRules';
 import { requireActiveCard } from './cardRules';
+import { loadCardLimitBounds } from './loadCardLimitBounds';
 
 export async function getCardLimits(
   context: WalletContext,

@@ -1,23 +1,18 @@
 import { ApiError, DAY_MS, type OperationInput, type OperationOutput } from '@aljihu/contracts';
 import { consumeRateLimit, type RateLimit } from '../api/consumeRateLimit';
 import type { WalletContext } from '../api/context';
-import { computeSha256 } from '../auth/hashes';
 import type { UserDocument } from '../database/accessCollections';
 import type { CardDocument } from '../database/cardCollections';
+import { deriveId } from '../database/deriveId';
 import { loadDocuments } from '../database/loadDocuments';
 import { assertDeviceUnrestricted } from '../devices/assertDeviceUnrestricted';
 import { loadSettings } from '../settings/loadSettings';
 import { buildNewCardFields } from './buildNewCardFields';
 import { assertBelowMaxCardCount, requireActiveCard } from './cardRules';
-import { loadUnremovedCards } from './loadActiveCards';
+import { loadUnremovedCards } from './loadCards';
 import { terminateIssuedCard } from './terminateIssuedCard';
 
 const ISSUE_RATE_LIMIT: RateLimit = { name: 'issueCard', maxRequestCount: 10, windowMs: DAY_MS };
-
-/** The id is also the partner reference, so a retry gets the card that the partner already issued. */
-function deriveCardId(userId: string, idempotencyKey: string): string {
-  return computeSha256(`${userId}:${idempotencyKey}`).slice(0, 32);
-}
 
 function requireVerifiedName(user: UserDocument | undefined): string {
   if (user?.kycStatus !== 'verified' || user.name === null) {
@@ -46,7 +41,8 @@ export async function issueCard(
   const { database, partner, clock, userId } = context;
   assertDeviceUnrestricted(await context.getDevice(), clock.now());
 
-  const id = deriveCardId(userId, idempotencyKey);
+  // The id is also the partner reference, so a retry gets the card that the partner already issued.
+  const id = deriveId('issued_card', userId, idempotencyKey);
   const [[user, storedCard], cards, settings] = await Promise.all([
     loadDocuments(database.firestore, database.users.doc(userId), database.cards.doc(id)),
     loadUnremovedCards(database, userId),

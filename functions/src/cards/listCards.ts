@@ -1,7 +1,7 @@
 import type { OperationOutput } from '@aljihu/contracts';
 import type { WalletContext } from '../api/context';
 import { loadSettings } from '../settings/loadSettings';
-import { loadUnremovedCards } from './loadActiveCards';
+import { loadUnremovedCards } from './loadCards';
 
 export async function listCards({
   database,

@@ -2,14 +2,7 @@ import { createRecoveredDevice } from '@aljihu/dev/harness/builders/access';
 import { createUserWithCard, createUserWithIssuedCard } from '@aljihu/dev/harness/builders/cards';
 import { startTestBackend } from '@aljihu/dev/harness/startTestBackend';
 import { describe, expect, test } from 'vitest';
-
-function requestPin({ url, token }: { url: string; token: string }) {
-  return fetch(url, {
-    method: 'POST',
-    headers: { 'content-type': 'application/json' },
-    body: JSON.stringify({ token }),
-  });
-}
+import { fetchPin } from '../partner/testing/contractBuilders';
 
 test('a PIN token yields the PIN from the partner once', async () => {
   const backend = await startTestBackend();
@@ -18,8 +11,8 @@ test('a PIN token yields the PIN from the partner once', async () => {
 
   const pinToken = await client.createCardPinToken({ cardId: issuedCard.id });
 
-  expect(await (await requestPin(pinToken)).json()).toEqual({ pin: partnerCard?.pin });
-  expect((await requestPin(pinToken)).ok).toBe(false);
+  expect(await (await fetchPin(pinToken)).json()).toEqual({ pin: partnerCard?.pin });
+  expect((await fetchPin(pinToken)).ok).toBe(false);
 });
 
 test("the details page is the partner's, and shows the card number", async () => {

@@ -3,7 +3,7 @@ import { consumeRateLimit, type RateLimit } from '../api/consumeRateLimit';
 import type { WalletContext } from '../api/context';
 import type { CardDocument } from '../database/cardCollections';
 import { assertDeviceUnrestricted } from '../devices/assertDeviceUnrestricted';
-import { requireActiveCard } from './cardRules';
+import { loadActiveCard } from './loadCards';
 
 const REVEAL_RATE_LIMIT: RateLimit = { name: 'cardReveal', maxRequestCount: 30, windowMs: HOUR_MS };
 
@@ -12,13 +12,12 @@ export async function loadRevealableCard(
   context: WalletContext,
   cardId: string,
 ): Promise<CardDocument> {
-  const { database, userId, clock } = context;
+  const { userId, clock } = context;
   assertDeviceUnrestricted(await context.getDevice(), clock.now());
-  const [snapshot] = await Promise.all([
-    database.cards.doc(cardId).get(),
+  const [card] = await Promise.all([
+    loadActiveCard(context, cardId),
     consumeRateLimit(context, REVEAL_RATE_LIMIT, userId),
   ]);
-  const card = requireActiveCard(snapshot.data(), userId);
   if (card.kind !== 'issued') {
     throw new ApiError('card_not_issued', `cardId ${cardId} has kind ${card.kind}`);
   }

@@ -5,7 +5,8 @@ import {
   type OperationOutput,
 } from '@aljihu/contracts';
 import type { WalletContext } from '../api/context';
-import { assertValidCardLimits, loadCardLimitBounds } from './cardLimitRules';
+import { assertValidCardLimits } from './cardLimitRules';
+import { loadCardLimitBounds } from './loadCardLimitBounds';
 import { updateCard } from './updateCard';
 
 /** Needs no device signature, so it refuses to raise either limit. */

@@ -1,6 +1,7 @@
 import type { OperationInput, OperationOutput } from '@aljihu/contracts';
 import type { WalletContext } from '../api/context';
-import { assertValidCardLimits, loadCardLimitBounds } from './cardLimitRules';
+import { assertValidCardLimits } from './cardLimitRules';
+import { loadCardLimitBounds } from './loadCardLimitBounds';
 import { updateCard } from './updateCard';
 
 export async function raiseCardLimits(

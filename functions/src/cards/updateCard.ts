@@ -1,20 +1,22 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import type { Transaction as FirestoreTransaction } from 'firebase-admin/firestore';
 import type { WalletContext } from '../api/context';
 import type { CardDocument } from '../database/cardCollections';
-import { requireActiveCard } from './cardRules';
+import { loadActiveCard } from './loadCards';
 
 /** Applies getChanges to the caller's active card atomically. getChanges throws to refuse. */
 export function updateCard(
-  { database, userId }: WalletContext,
+  context: WalletContext,
   cardId: string,
-  getChanges: (card: CardDocument, firestoreTransaction: Transaction) => Partial<CardDocument>,
+  getChanges: (
+    card: CardDocument,
+    firestoreTransaction: FirestoreTransaction,
+  ) => Partial<CardDocument>,
 ): Promise<CardDocument> {
-  const cardReference = database.cards.doc(cardId);
+  const { database } = context;
   return database.firestore.runTransaction(async (firestoreTransaction) => {
-    const snapshot = await firestoreTransaction.get(cardReference);
-    const card = requireActiveCard(snapshot.data(), userId);
+    const card = await loadActiveCard(context, cardId, firestoreTransaction);
     const changes = getChanges(card, firestoreTransaction);
-    firestoreTransaction.update(cardReference, changes);
+    firestoreTransaction.update(database.cards.doc(cardId), changes);
     return { ...card, ...changes };
   });
 }

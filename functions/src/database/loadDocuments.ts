@@ -1,12 +1,17 @@
 import { ApiError } from '@aljihu/contracts';
-import type { DocumentReference, DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import type {
+  DocumentData,
+  DocumentReference,
+  DocumentSnapshot,
+  Transaction as FirestoreTransaction,
+} from 'firebase-admin/firestore';
 
 /** A Firestore instance or a Firestore transaction. */
-interface DocumentReader {
+export interface DocumentReader {
   getAll(...references: DocumentReference[]): Promise<DocumentSnapshot[]>;
 }
 
-type DocumentsOf<References extends DocumentReference[]> = {
+export type DocumentsOf<References extends DocumentReference[]> = {
   [Index in keyof References]: ReturnType<Awaited<ReturnType<References[Index]['get']>>['data']>;
 };
 
@@ -38,11 +43,24 @@ export function requireOwnedDocument<Document extends { userId: string | null }>
   return document;
 }
 
+export async function loadDocument<Document extends DocumentData>(
+  reference: DocumentReference<Document, Document>,
+  firestoreTransaction?: FirestoreTransaction,
+): Promise<Document | undefined> {
+  return (await (firestoreTransaction?.get(reference) ?? reference.get())).data();
+}
+
+export async function loadRequiredDocument<Document extends DocumentData>(
+  reference: DocumentReference<Document, Document>,
+  firestoreTransaction?: FirestoreTransaction,
+): Promise<Document> {
+  return requireDocument(await loadDocument(reference, firestoreTransaction), reference.path);
+}
+
 export async function loadOwnedDocument<Document extends { userId: string | null }>(
   reference: DocumentReference<Document, Document>,
   userId: string,
-  firestoreTransaction?: Transaction,
+  firestoreTransaction?: FirestoreTransaction,
 ): Promise<Document> {
-  const snapshot = await (firestoreTransaction?.get(reference) ?? reference.get());
-  return requireOwnedDocument(snapshot.data(), userId);
+  return requireOwnedDocument(await loadDocument(reference, firestoreTransaction), userId);
 }

@@ -106,7 +106,7 @@ interface MonthTotalDocument {
   totalKoboByType: Partial<Record<TransactionType, number>>;
 }
 
-/** The document id is `<userId>_<bankCode>_<accountNumber>`. */
+/** The id derives from userId, bankCode and accountNumber. */
 interface RecipientDocument extends Recipient {
   id: string;
   userId: string;

@@ -2,7 +2,7 @@ import { startTestBackend } from '@aljihu/dev/harness/startTestBackend';
 import { expect, test } from 'vitest';
 import { visitDocuments } from './visitDocuments';
 
-test('yields each document once across pages', async () => {
+test('visits each document once across pages', async () => {
   const { database } = await startTestBackend();
   const expectedBalances = Array.from({ length: 205 }, (_, index) => index);
   const batch = database.firestore.batch();

@@ -1,12 +1,18 @@
-import type { Query, Transaction } from 'firebase-admin/firestore';
+import type { Query, Transaction as FirestoreTransaction } from 'firebase-admin/firestore';
 import type { DeviceDocument } from '../database/accessCollections';
+import type { Database } from '../database/createDatabase';
+import { queryDocuments } from '../database/queryDocuments';
 import type { Dependencies } from '../dependencies';
+
+export function getTrustedDevicesQuery(database: Database, userId: string): Query<DeviceDocument> {
+  return database.devices.where('userId', '==', userId).where('status', '==', 'trusted');
+}
 
 /** Selects the devices of userId that have an unexpired approval request. */
 export function getPendingDevicesQuery(
   { database, clock }: Pick<Dependencies, 'database' | 'clock'>,
   userId: string,
-): Query<DeviceDocument, DeviceDocument> {
+): Query<DeviceDocument> {
   return database.devices
     .where('userId', '==', userId)
     .where('status', '==', 'pending')
@@ -18,14 +24,14 @@ export function getPendingDevicesQuery(
 export async function loadActiveDevices(
   dependencies: Dependencies,
   userId: string,
-  firestoreTransaction?: Transaction,
+  firestoreTransaction?: FirestoreTransaction,
 ): Promise<DeviceDocument[]> {
   const queries = [
-    dependencies.database.devices.where('userId', '==', userId).where('status', '==', 'trusted'),
+    getTrustedDevicesQuery(dependencies.database, userId),
     getPendingDevicesQuery(dependencies, userId),
   ];
   const results = await Promise.all(
-    queries.map((query) => firestoreTransaction?.get(query) ?? query.get()),
+    queries.map((query) => queryDocuments(query, firestoreTransaction)),
   );
-  return results.flatMap((result) => result.docs.map((snapshot) => snapshot.data()));
+  return results.flat();
 }

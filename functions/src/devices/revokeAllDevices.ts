@@ -1,4 +1,4 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import type { Transaction as FirestoreTransaction } from 'firebase-admin/firestore';
 import type { Dependencies } from '../dependencies';
 import { REVOKED_DEVICE_FIELDS } from './deviceRules';
 import { loadActiveDevices } from './loadActiveDevices';
@@ -6,7 +6,7 @@ import { loadActiveDevices } from './loadActiveDevices';
 /** Reads and then writes in firestoreTransaction, so the caller's reads must precede it. */
 export async function revokeAllDevices(
   dependencies: Dependencies,
-  firestoreTransaction: Transaction,
+  firestoreTransaction: FirestoreTransaction,
   { userId, exceptDeviceId }: { userId: string; exceptDeviceId?: string },
 ): Promise<void> {
   const devices = await loadActiveDevices(dependencies, userId, firestoreTransaction);

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@aljihu/contracts';
-import type { Transaction } from 'firebase-admin/firestore';
+import type { Transaction as FirestoreTransaction } from 'firebase-admin/firestore';
 import type { DeviceDocument } from '../database/accessCollections';
 import type { Dependencies } from '../dependencies';
 import { toTrustedDevice, type PendingDevice } from './deviceRules';
@@ -13,7 +13,7 @@ const RESTRICTION_DURATION_MS = DAY_MS;
  */
 export async function trustRecoveredDevice(
   dependencies: Dependencies,
-  firestoreTransaction: Transaction,
+  firestoreTransaction: FirestoreTransaction,
   device: PendingDevice,
 ): Promise<DeviceDocument> {
   const { database, clock } = dependencies;

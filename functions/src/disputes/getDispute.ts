@@ -1,16 +1,17 @@
 import { ApiError, type OperationInput, type OperationOutput } from '@aljihu/contracts';
 import type { WalletContext } from '../api/context';
-import { loadActiveCards } from '../cards/loadActiveCards';
+import { loadActiveCards } from '../cards/loadCards';
 import { loadOwnedDocument, requireOwnedDocument } from '../database/loadDocuments';
+import { findDocument } from '../database/queryDocuments';
 import { isDispute, toDispute } from './disputeRecords';
 
 export async function getDispute(
   { database, userId }: WalletContext,
   { caseId }: OperationInput<'getDispute'>,
 ): Promise<OperationOutput<'getDispute'>> {
-  const [supportCase, transactionSnapshots, cards] = await Promise.all([
+  const [supportCase, transaction, cards] = await Promise.all([
     loadOwnedDocument(database.supportCases.doc(caseId), userId),
-    database.transactions.where('disputeId', '==', caseId).limit(1).get(),
+    findDocument(database.transactions.where('disputeId', '==', caseId)),
     loadActiveCards(database, userId),
   ]);
   // Payment and device cases are internal to support.
@@ -19,7 +20,7 @@ export async function getDispute(
   }
   return {
     dispute: toDispute(supportCase),
-    transaction: requireOwnedDocument(transactionSnapshots.docs[0]?.data(), userId),
+    transaction: requireOwnedDocument(transaction, userId),
     card: cards.find(({ id }) => id === supportCase.frozenCardId) ?? null,
   };
 }

@@ -6,9 +6,11 @@ import {
 } from '@aljihu/contracts';
 import { FieldValue, type Transaction as FirestoreTransaction } from 'firebase-admin/firestore';
 import type { WalletContext } from '../api/context';
+import { loadUnremovedCards } from '../cards/loadCards';
+import { deriveId } from '../database/deriveId';
 import { loadOwnedDocument } from '../database/loadDocuments';
 import type { TransactionDocument } from '../database/paymentCollections';
-import { createCaseDocument, deriveCaseId } from '../support/createCaseDocument';
+import { createCaseDocument } from '../support/createCaseDocument';
 import { getDispute } from './getDispute';
 
 export async function openDispute(
@@ -58,7 +60,7 @@ async function createDispute(
       ? await findCardToFreeze(context, firestoreTransaction, transaction.cardId)
       : null;
 
-  const id = deriveCaseId('dispute', transactionId);
+  const id = deriveId('dispute', transactionId);
   const supportCase = createCaseDocument(
     {
       id,
@@ -99,12 +101,6 @@ async function findCardToFreeze(
   if (card.fingerprint === null) {
     return null;
   }
-  const snapshots = await firestoreTransaction.get(
-    database.cards
-      .where('userId', '==', userId)
-      .where('status', '==', 'active')
-      .where('fingerprint', '==', card.fingerprint)
-      .limit(1),
-  );
-  return snapshots.docs[0]?.id ?? null;
+  const cards = await loadUnremovedCards(database, userId, firestoreTransaction);
+  return cards.find(({ fingerprint }) => fingerprint === card.fingerprint)?.id ?? null;
 }

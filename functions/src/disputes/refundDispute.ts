@@ -1,7 +1,8 @@
 import type { OperationInput, OperationOutput } from '@aljihu/contracts';
 import type { SupportContext } from '../api/context';
-import { refundDisputedTransaction } from '../payments/refundDisputedTransaction';
+import { commitAgentChange } from '../payments/commit/commitAgentChange';
 import { resumeTransaction } from '../payments/resumeTransaction';
+import { applyDisputeRefund } from '../payments/transitions/applyDisputeRefund';
 import { loadCaseDetail } from '../support/loadCaseDetail';
 import { notifyDisputeUpdate } from './notifyDisputeUpdate';
 import { loadUnresolvedDispute, resolveDispute } from './resolveDispute';
@@ -14,9 +15,13 @@ export async function refundDispute(
   const { commit, supportCase } = await context.database.firestore.runTransaction(
     async (firestoreTransaction) => {
       const dispute = await loadUnresolvedDispute(context, firestoreTransaction, caseId);
-      const { transactionId } = dispute;
       return {
-        commit: await refundDisputedTransaction(context, firestoreTransaction, transactionId),
+        commit: await commitAgentChange(
+          context,
+          firestoreTransaction,
+          dispute.transactionId,
+          applyDisputeRefund,
+        ),
         supportCase: resolveDispute(context, firestoreTransaction, dispute, {
           status: 'resolved_refund',
           message,

@@ -4,12 +4,15 @@ import {
   type OperationOutput,
 } from '@aljihu/contracts';
 import type { WalletContext } from '../api/context';
-import { loadActiveCards } from '../cards/loadActiveCards';
+import { loadActiveCards } from '../cards/loadCards';
 import { requireDocument } from '../database/loadDocuments';
+import { queryDocuments } from '../database/queryDocuments';
 import { getPendingDevicesQuery } from '../devices/loadActiveDevices';
 import { getBalances, loadWallet } from '../payments/loadWallet';
 import { canEnterInviteCode } from '../points/pointsRules';
 import { applySettingsDefaults, getSettingsReference } from '../settings/loadSettings';
+
+const MAX_PENDING_DEVICE_COUNT = 10;
 
 /** Reads all that Home shows in one round of concurrent, bounded requests. */
 export async function getHomeSummary(
@@ -20,7 +23,13 @@ export async function getHomeSummary(
     .where('userId', '==', userId)
     .orderBy('createdAt', 'desc')
     .limit(MAX_HOME_TRANSACTION_COUNT);
-  const [[wallet, [user, storedSettings]], cards, latest, pending, devices] = await Promise.all([
+  const [
+    [wallet, [user, storedSettings]],
+    cards,
+    latestTransactions,
+    pendingTransactions,
+    pendingDevices,
+  ] = await Promise.all([
     loadWallet(
       database,
       database.firestore,
@@ -29,9 +38,9 @@ export async function getHomeSummary(
       getSettingsReference(database),
     ),
     loadActiveCards(database, userId),
-    latestQuery.get(),
-    latestQuery.where('status', '==', 'pending').get(),
-    getPendingDevicesQuery(context, userId).get(),
+    queryDocuments(latestQuery),
+    queryDocuments(latestQuery.where('status', '==', 'pending')),
+    queryDocuments(getPendingDevicesQuery(context, userId).limit(MAX_PENDING_DEVICE_COUNT)),
   ]);
   const { pointValueKobo, cardFeeKobo, isScanPayEnabled } = applySettingsDefaults(storedSettings);
 
@@ -42,9 +51,9 @@ export async function getHomeSummary(
     cardFeeKobo,
     cards,
     repeatChips: wallet.shortcuts.repeatChips.slice(0, MAX_HOME_CHIP_COUNT),
-    pendingTransactions: pending.docs.map((snapshot) => snapshot.data()),
-    latestTransactions: latest.docs.map((snapshot) => snapshot.data()),
-    pendingDevices: devices.docs.map((snapshot) => snapshot.data()),
+    pendingTransactions,
+    latestTransactions,
+    pendingDevices,
     isScanPayEnabled,
     canEnterInviteCode: canEnterInviteCode(wallet.pointsAccount),
   };

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@aljihu/contracts';
-import { createUserWithIssuedCard } from '@aljihu/dev/harness/builders/cards';
 import { spendOnCard } from '@aljihu/dev/harness/builders/cardSpend';
+import { createUserWithIssuedCard } from '@aljihu/dev/harness/builders/cards';
 import {
   buyAirtime,
   buyPower,
@@ -11,8 +11,8 @@ import {
 import { startTestBackend } from '@aljihu/dev/harness/startTestBackend';
 import { createAccountNumber } from '@aljihu/dev/sandbox/testData';
 import { describe, expect, test, vi } from 'vitest';
-import { refundTransaction } from '../payments/testing/agentDecisions';
 import { expectLedgers } from '../payments/testing/expectLedgers';
+import { refundTransaction } from '../payments/testing/refundTransaction';
 import { startPaymentTest, type PaymentTest } from '../payments/testing/startPaymentTest';
 import { listCaseKinds } from '../payments/testing/storedRecords';
 import { reconcileLedger } from './reconcileLedger';
@@ -34,7 +34,7 @@ test('finds no difference after payments of every outcome', async () => {
 });
 
 describe("the partner's records", () => {
-  async function reverseTransferSilently() {
+  async function reverseTransferWithoutWebhook() {
     const context = await startPaymentTest();
     const transfer = await sendTransfer(context.user);
     await context.sandbox.reverseOperation(transfer.target);
@@ -42,7 +42,7 @@ describe("the partner's records", () => {
   }
 
   test('a reversal whose webhook was lost is applied, with no case', async () => {
-    const { backend, transfer } = await reverseTransferSilently();
+    const { backend, transfer } = await reverseTransferWithoutWebhook();
 
     await reconcileLedger(backend);
 
@@ -51,7 +51,7 @@ describe("the partner's records", () => {
   });
 
   test('a difference whose query fails is applied by the next run', async () => {
-    const { backend, sandbox, user, transfer } = await reverseTransferSilently();
+    const { backend, sandbox, user, transfer } = await reverseTransferWithoutWebhook();
     backend.clock.skipTime(HOUR_MS);
     await buyAirtime(user);
     await sandbox.injectFault({ call: 'getOperation', effect: 'server_error' });
@@ -63,7 +63,7 @@ describe("the partner's records", () => {
   });
 
   test('a difference that no query confirms for three days opens a case', async () => {
-    const { backend, sandbox } = await reverseTransferSilently();
+    const { backend, sandbox } = await reverseTransferWithoutWebhook();
     await sandbox.injectFault({ call: 'getOperation', effect: 'not_found' });
     backend.clock.skipTime(3 * DAY_MS);
 

@@ -1,6 +1,9 @@
 import type { Language, OptionalNotificationCategory, PushToken } from '@aljihu/contracts';
 import { formatError } from '../api/formatError';
+import { queryDocuments } from '../database/queryDocuments';
 import type { Dependencies } from '../dependencies';
+import { getTrustedDevicesQuery } from '../devices/loadActiveDevices';
+import { loadUser } from '../profile/loadUser';
 import type { PushMessage } from './PushSender';
 
 /** The user cannot turn `security` notifications off. */
@@ -16,15 +19,14 @@ async function loadPushTargets(
   userId: string,
   category: NotificationCategory,
 ): Promise<{ language: Language; tokens: PushToken[] } | null> {
-  const [userSnapshot, deviceSnapshots] = await Promise.all([
-    database.users.doc(userId).get(),
-    database.devices.where('userId', '==', userId).where('status', '==', 'trusted').get(),
+  const [user, devices] = await Promise.all([
+    loadUser(database, userId),
+    queryDocuments(getTrustedDevicesQuery(database, userId)),
   ]);
-  const user = userSnapshot.data();
-  if (!user || (category !== 'security' && !user.notificationPreferences[category])) {
+  if (category !== 'security' && !user.notificationPreferences[category]) {
     return null;
   }
-  const tokens = deviceSnapshots.docs.flatMap((snapshot) => snapshot.data().pushToken ?? []);
+  const tokens = devices.flatMap(({ pushToken }) => pushToken ?? []);
   return { language: user.language, tokens };
 }
 

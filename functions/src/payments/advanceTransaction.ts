@@ -8,7 +8,7 @@ import { resumeTransaction } from './resumeTransaction';
 import { getCurrentStep } from './steps';
 import { applyStepReport, type StepReport } from './transitions/applyStepReport';
 
-/** Most webhooks repeat a known status. This dry run spares them a Firestore transaction. */
+/** A dry run, which avoids a Firestore transaction for a report that repeats the stored status. */
 function hasEffect(
   dependencies: Dependencies,
   transaction: TransactionDocument,

@@ -1,7 +1,9 @@
 import { ApiError, type OperationInput, type OperationOutput } from '@aljihu/contracts';
+import { consumeRateLimit } from '../api/consumeRateLimit';
 import type { WalletContext } from '../api/context';
 import { commitStepReport } from './commit/commitStepReport';
 import { loadPaymentResult } from './loadPaymentResult';
+import { PARTNER_QUERY_RATE_LIMIT } from './rateLimits';
 import { resumeTransaction } from './resumeTransaction';
 import { findStep } from './steps';
 
@@ -16,6 +18,7 @@ export async function cancelChallenge(
     return { transaction, balances };
   }
 
+  await consumeRateLimit(context, PARTNER_QUERY_RATE_LIMIT, context.userId);
   const requestedAt = context.clock.now();
   const result = await context.partner.money.cancelChallenge(reference);
   if (result.status === 'unknown' || result.status === 'not_found') {

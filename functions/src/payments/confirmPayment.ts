@@ -2,6 +2,7 @@ import { ApiError, type OperationInput, type OperationOutput } from '@aljihu/con
 import type { Transaction as FirestoreTransaction } from 'firebase-admin/firestore';
 import type { WalletContext } from '../api/context';
 import type { CardDocument } from '../database/cardCollections';
+import { deriveId } from '../database/deriveId';
 import { loadOwnedDocument, requireOwnedDocument } from '../database/loadDocuments';
 import type { QuoteDocument, TransactionDocument } from '../database/paymentCollections';
 import { getRestrictionEnd } from '../devices/assertDeviceUnrestricted';
@@ -9,7 +10,6 @@ import { assertRedeemable } from '../points/pointsRules';
 import { assertRecoverySetUp } from '../recovery/assertRecoverySetUp';
 import { createEmptyCommit, type TransactionCommit } from './commit/commitChange';
 import { commitNewTransaction } from './commit/commitNewTransaction';
-import { deriveTransactionId } from './deriveTransactionId';
 import { assertWithinLimits } from './limits';
 import { loadPayer, type Payer } from './loadWallet';
 import { resumeTransaction } from './resumeTransaction';
@@ -59,7 +59,7 @@ async function startPayment(
   { quoteId, idempotencyKey }: OperationInput<'confirmPayment'>,
 ): Promise<TransactionCommit> {
   const { database, userId } = context;
-  const id = deriveTransactionId(userId, idempotencyKey);
+  const id = deriveId(userId, idempotencyKey);
   const quoteReference = database.quotes.doc(quoteId);
   const [payer, [existing, storedQuote]] = await loadPayer(
     context,
@@ -96,7 +96,7 @@ async function startPayment(
   return commit;
 }
 
-/** Starts the quoted payment once per idempotencyKey, and returns its final result if prompt. */
+/** Starts the quoted payment once per idempotencyKey, and returns its latest state. */
 export async function confirmPayment(
   context: WalletContext,
   input: OperationInput<'confirmPayment'>,

@@ -11,7 +11,7 @@ import {
 import { consumeRateLimit } from '../api/consumeRateLimit';
 import type { WalletContext } from '../api/context';
 import { assertDraftConfirmable } from '../assistant/drafts/assertDraftConfirmable';
-import { loadActiveCards } from '../cards/loadActiveCards';
+import { loadActiveCards } from '../cards/loadCards';
 import { computeCashbackPoints } from '../points/pointsRules';
 import { assertRecoverySetUp } from '../recovery/assertRecoverySetUp';
 import { findDuplicatePayment } from './findDuplicatePayment';

@@ -1,6 +1,7 @@
 import { MINUTE_MS, type Payment } from '@aljihu/contracts';
 import type { WalletContext } from '../api/context';
 import type { TransactionDocument } from '../database/paymentCollections';
+import { findDocument } from '../database/queryDocuments';
 
 const DUPLICATE_WINDOW_MS = 10 * MINUTE_MS;
 
@@ -15,16 +16,16 @@ export async function findDuplicatePayment(
   const paymentsToTarget = database.transactions
     .where('userId', '==', userId)
     .where('target', '==', target)
-    .where('type', '==', type)
-    .limit(1);
+    .where('type', '==', type);
   const [pending, recent] = await Promise.all([
-    paymentsToTarget.where('status', '==', 'pending').get(),
-    paymentsToTarget
-      .where('status', '==', 'success')
-      .where('amountKobo', '==', amountKobo)
-      .where('completedAt', '>=', clock.now() - DUPLICATE_WINDOW_MS)
-      .orderBy('completedAt', 'desc')
-      .get(),
+    findDocument(paymentsToTarget.where('status', '==', 'pending')),
+    findDocument(
+      paymentsToTarget
+        .where('status', '==', 'success')
+        .where('amountKobo', '==', amountKobo)
+        .where('completedAt', '>=', clock.now() - DUPLICATE_WINDOW_MS)
+        .orderBy('completedAt', 'desc'),
+    ),
   ]);
-  return (pending.docs[0] ?? recent.docs[0])?.data() ?? null;
+  return pending ?? recent ?? null;
 }

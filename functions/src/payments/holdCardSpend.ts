@@ -1,12 +1,12 @@
 import type { Transaction as FirestoreTransaction } from 'firebase-admin/firestore';
 import type { CardDocument } from '../database/cardCollections';
+import { deriveId } from '../database/deriveId';
 import type { TransactionDocument } from '../database/paymentCollections';
 import type { Dependencies } from '../dependencies';
 import type { CardAuthorization } from '../partner/PaymentsPartner';
 import { buildPayment } from './buildPayment';
 import { commitNewTransaction } from './commit/commitNewTransaction';
 import { assertSupportedCurrency } from './currency';
-import { deriveTransactionId } from './deriveTransactionId';
 import { assertWithinLimits } from './limits';
 import { loadPayer } from './loadWallet';
 import { assertSourceUsable, getCardOption, getCardSnapshot, getRailOption } from './sources';
@@ -22,7 +22,7 @@ export async function holdCardSpend(
   { card, authorization }: { card: CardDocument; authorization: CardAuthorization },
 ): Promise<TransactionDocument> {
   const { authorizationId, merchantName, amountKobo, currency } = authorization;
-  const id = deriveTransactionId('card_spend', authorizationId);
+  const id = deriveId('card_spend', authorizationId);
   const [payer, [existing]] = await loadPayer(
     dependencies,
     firestoreTransaction,

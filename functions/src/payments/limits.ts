@@ -3,13 +3,12 @@ import {
   isRailCredit,
   type ErrorCode,
   type ErrorParameters,
-  type KycStatus,
   type Payment,
   type TransactionType,
 } from '@aljihu/contracts';
 import type { DeviceDocument } from '../database/accessCollections';
 import { getRestrictionEnd } from '../devices/assertDeviceUnrestricted';
-import type { Settings, TierLimits } from '../settings/settingsSchema';
+import { getTierLimits } from '../settings/getTierLimits';
 import type { Payer } from './loadWallet';
 
 interface Limit {
@@ -17,10 +16,6 @@ interface Limit {
   limitKobo: number;
   usedKobo: number;
   parameters: ErrorParameters;
-}
-
-function getTierLimits(settings: Settings, kycStatus: KycStatus): TierLimits {
-  return kycStatus === 'verified' ? settings.verifiedTier : settings.basicTier;
 }
 
 function getRemainingKobo({ limitKobo, usedKobo }: Limit): number {

@@ -2,7 +2,12 @@ import { DAY_MS, getLagosDay, type Balances } from '@aljihu/contracts';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import type { UserDocument } from '../database/accessCollections';
 import type { Database } from '../database/createDatabase';
-import { loadDocuments, requireDocument } from '../database/loadDocuments';
+import {
+  loadDocuments,
+  requireDocument,
+  type DocumentReader,
+  type DocumentsOf,
+} from '../database/loadDocuments';
 import type {
   DailyUsageDocument,
   PaymentShortcutsDocument,
@@ -13,12 +18,6 @@ import type { Dependencies } from '../dependencies';
 import { applyPointsAccountDefaults } from '../points/pointsRules';
 import { applySettingsDefaults, getSettingsReference } from '../settings/loadSettings';
 import type { Settings } from '../settings/settingsSchema';
-
-/** A Firestore instance or a Firestore transaction. */
-type DocumentReader = Parameters<typeof loadDocuments>[0];
-type DocumentsOf<References extends DocumentReference[]> = Awaited<
-  ReturnType<typeof loadDocuments<References>>
->;
 
 /** The documents of one user that any commit of a Transaction can change. */
 export interface Wallet {

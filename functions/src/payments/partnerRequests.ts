@@ -63,6 +63,6 @@ export async function sendStep(
     return sendReport;
   }
   const queryReport = await queryStep(dependencies, request);
-  // The request may still be on its way, so only a later poll acts on not_found.
+  // The request may still be in flight, so only a later poll acts on not_found.
   return queryReport.result.status === 'not_found' ? sendReport : queryReport;
 }

@@ -10,10 +10,10 @@ import {
 } from '@aljihu/dev/harness/builders/payments';
 import { createAccountNumber } from '@aljihu/dev/sandbox/testData';
 import { describe, expect, test, vi } from 'vitest';
-import { type MoneyKind } from '../partner/PaymentsPartner';
+import type { MoneyKind } from '../partner/PaymentsPartner';
 import { pollOverdueTransactions } from './pollOverdueTransactions';
-import { refundTransaction } from './testing/agentDecisions';
 import { expectLedgers } from './testing/expectLedgers';
+import { refundTransaction } from './testing/refundTransaction';
 import { startPaymentTest, type PaymentTest } from './testing/startPaymentTest';
 import { loadTransactionDocument } from './testing/storedRecords';
 

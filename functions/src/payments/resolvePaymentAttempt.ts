@@ -1,7 +1,7 @@
 import type { OperationInput, OperationOutput } from '@aljihu/contracts';
 import type { WalletContext } from '../api/context';
+import { deriveId } from '../database/deriveId';
 import { loadDocuments, requireOwnedDocument } from '../database/loadDocuments';
-import { deriveTransactionId } from './deriveTransactionId';
 import { loadPaymentResult } from './loadPaymentResult';
 
 /**
@@ -18,7 +18,7 @@ export async function resolvePaymentAttempt(
   const transactionId = await database.firestore.runTransaction(async (firestoreTransaction) => {
     const [transaction, storedQuote] = await loadDocuments(
       firestoreTransaction,
-      database.transactions.doc(deriveTransactionId(userId, idempotencyKey)),
+      database.transactions.doc(deriveId(userId, idempotencyKey)),
       quoteReference,
     );
     // The TTL policy deletes a quote a day after it expires.

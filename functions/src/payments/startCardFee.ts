@@ -3,29 +3,21 @@ import type { CardDocument } from '../database/cardCollections';
 import type { Dependencies } from '../dependencies';
 import { assertRecoverySetUp } from '../recovery/assertRecoverySetUp';
 import { buildPayment } from './buildPayment';
-import { createEmptyCommit, type TransactionCommit } from './commit/commitChange';
+import type { TransactionCommit } from './commit/commitChange';
 import { commitNewTransaction } from './commit/commitNewTransaction';
 import { loadPayer } from './loadWallet';
 import { getCardSnapshot } from './sources';
 
 /**
- * Writes the card_fee Transaction of a pending card, unless it exists. Call it after the last read
- * and before the first write of firestoreTransaction, and pass the result to resumeTransaction.
+ * Writes the card_fee Transaction of a pending card. Call it after the last read and before the
+ * first write of firestoreTransaction, and pass the result to resumeTransaction.
  */
 export async function startCardFee(
   dependencies: Dependencies,
   firestoreTransaction: FirestoreTransaction,
   { transactionId, card }: { transactionId: string; card: CardDocument },
 ): Promise<TransactionCommit> {
-  const [payer, [existing]] = await loadPayer(
-    dependencies,
-    firestoreTransaction,
-    card.userId,
-    dependencies.database.transactions.doc(transactionId),
-  );
-  if (existing) {
-    return createEmptyCommit(payer, existing);
-  }
+  const [payer] = await loadPayer(dependencies, firestoreTransaction, card.userId);
   assertRecoverySetUp(payer.user);
 
   const amountKobo = payer.settings.cardFeeKobo;

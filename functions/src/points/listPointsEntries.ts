@@ -1,6 +1,7 @@
 import { POINTS_PAGE_SIZE, type OperationInput, type OperationOutput } from '@aljihu/contracts';
 import { FieldPath } from 'firebase-admin/firestore';
 import type { WalletContext } from '../api/context';
+import { queryPage } from '../database/queryDocuments';
 
 export async function listPointsEntries(
   { database, userId }: WalletContext,
@@ -15,8 +16,6 @@ export async function listPointsEntries(
     query = query.startAfter(cursor.createdAt, cursor.id);
   }
 
-  const snapshots = await query.limit(POINTS_PAGE_SIZE + 1).get();
-  const entries = snapshots.docs.slice(0, POINTS_PAGE_SIZE).map((snapshot) => snapshot.data());
-  const hasNextPage = snapshots.size > POINTS_PAGE_SIZE;
-  return { entries, nextCursor: hasNextPage ? (entries.at(-1) ?? null) : null };
+  const { documents, nextCursor } = await queryPage(query, POINTS_PAGE_SIZE);
+  return { entries: documents, nextCursor };
 }

@@ -9,8 +9,8 @@ import {
 import { createOutcomePhoneNumber } from '@aljihu/dev/sandbox/testData';
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { refundTransaction } from '../payments/testing/agentDecisions';
 import { expectLedgers } from '../payments/testing/expectLedgers';
+import { refundTransaction } from '../payments/testing/refundTransaction';
 import { collectOutcomes } from '../payments/testing/runConcurrently';
 import { startPaymentTest, type PaymentTest } from '../payments/testing/startPaymentTest';
 import { getSettingsReference } from '../settings/loadSettings';

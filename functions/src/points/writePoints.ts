@@ -1,4 +1,5 @@
 import { FieldValue } from 'firebase-admin/firestore';
+import { deriveId } from '../database/deriveId';
 import type {
   Invite,
   PointsAccountDocument,
@@ -16,7 +17,7 @@ function writeEntry(
   account: PointsAccountDocument,
   points: number,
 ): PointsAccountDocument {
-  const id = `${transaction.id}_${transaction.status}`;
+  const id = deriveId(transaction.id, transaction.status);
   const source = transaction.type === 'cashback' ? 'redeem' : 'cashback';
   firestoreTransaction.create(database.pointsEntries.doc(id), {
     id,
@@ -41,7 +42,7 @@ function writeInviteReward(
   { database, firestoreTransaction, transaction, now }: CommitContext,
   { inviterId, points }: Invite,
 ): void {
-  const id = `invite_${transaction.userId}`;
+  const id = deriveId('invite', transaction.userId);
   firestoreTransaction.create(database.pointsEntries.doc(id), {
     id,
     userId: inviterId,

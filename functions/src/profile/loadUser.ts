@@ -1,14 +1,12 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import type { Transaction as FirestoreTransaction } from 'firebase-admin/firestore';
 import type { UserDocument } from '../database/accessCollections';
 import type { Database } from '../database/createDatabase';
-import { loadDocuments, requireDocument } from '../database/loadDocuments';
+import { loadRequiredDocument } from '../database/loadDocuments';
 
-export async function loadUser(
+export function loadUser(
   database: Database,
   userId: string,
-  firestoreTransaction?: Transaction,
+  firestoreTransaction?: FirestoreTransaction,
 ): Promise<UserDocument> {
-  const reference = database.users.doc(userId);
-  const [user] = await loadDocuments(firestoreTransaction ?? database.firestore, reference);
-  return requireDocument(user, reference.path);
+  return loadRequiredDocument(database.users.doc(userId), firestoreTransaction);
 }

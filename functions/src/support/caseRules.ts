@@ -1,7 +1,7 @@
 import type { DeviceDocument } from '../database/accessCollections';
 import type { Step, TransactionDocument } from '../database/paymentCollections';
 import type { CaseDocument } from '../database/supportCollections';
-import { isAwaitingApproval } from '../devices/deviceRules';
+import { isAwaitingApproval, type PendingDevice } from '../devices/deviceRules';
 import { getCurrentStep } from '../payments/steps';
 
 /** Returns the step for which the engine opened supportCase, while that step has no outcome. */
@@ -18,7 +18,7 @@ export function isAwaitingAgentDecision(
   supportCase: CaseDocument,
   device: DeviceDocument | null,
   now: number,
-): boolean {
+): device is PendingDevice {
   return (
     device !== null &&
     isAwaitingApproval(device, now) &&

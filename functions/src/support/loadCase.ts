@@ -1,19 +1,15 @@
 import { ApiError } from '@aljihu/contracts';
 import type { Transaction as FirestoreTransaction } from 'firebase-admin/firestore';
 import type { Database } from '../database/createDatabase';
+import { loadDocument } from '../database/loadDocuments';
 import type { CaseDocument } from '../database/supportCollections';
-import { loadOptionalDocument } from './loadCaseSubjects';
 
 export async function loadCase(
   database: Database,
   caseId: string,
   firestoreTransaction?: FirestoreTransaction,
 ): Promise<CaseDocument> {
-  const supportCase = await loadOptionalDocument(
-    database.supportCases,
-    caseId,
-    firestoreTransaction,
-  );
+  const supportCase = await loadDocument(database.supportCases.doc(caseId), firestoreTransaction);
   if (!supportCase) {
     throw new ApiError('not_found', `caseId ${caseId} does not exist`);
   }

@@ -9,6 +9,7 @@ import type { DeviceDocument } from '../database/accessCollections';
 import type { Database } from '../database/createDatabase';
 import { loadDocuments } from '../database/loadDocuments';
 import type { Step } from '../database/paymentCollections';
+import { queryDocuments } from '../database/queryDocuments';
 import type { CaseDocument } from '../database/supportCollections';
 import type { Dependencies } from '../dependencies';
 import { findBlockedStep, isAwaitingAgentDecision } from './caseRules';
@@ -45,16 +46,16 @@ export async function loadCaseDetail(
   };
 }
 
-async function loadLatestTransactions(
+function loadLatestTransactions(
   database: Database,
   { userId }: CaseDocument,
 ): Promise<Transaction[]> {
-  const { docs } = await database.transactions
-    .where('userId', '==', userId)
-    .orderBy('createdAt', 'desc')
-    .limit(MAX_CASE_TRANSACTION_COUNT)
-    .get();
-  return docs.map((snapshot) => snapshot.data());
+  return queryDocuments(
+    database.transactions
+      .where('userId', '==', userId)
+      .orderBy('createdAt', 'desc')
+      .limit(MAX_CASE_TRANSACTION_COUNT),
+  );
 }
 
 function toPartnerStep({ name, status, request }: Step): PartnerStep {

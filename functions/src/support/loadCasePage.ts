@@ -1,5 +1,6 @@
 import { CASE_PAGE_SIZE, type CaseCursor } from '@aljihu/contracts';
 import { FieldPath, type OrderByDirection, type Query } from 'firebase-admin/firestore';
+import { queryPage } from '../database/queryDocuments';
 import type { CaseDocument } from '../database/supportCollections';
 
 interface CasePage {
@@ -17,9 +18,6 @@ export async function loadCasePage(
     .orderBy('openedAt', direction)
     .orderBy(FieldPath.documentId(), direction);
   const pageQuery = cursor ? orderedQuery.startAfter(cursor.openedAt, cursor.id) : orderedQuery;
-  const { docs } = await pageQuery.limit(CASE_PAGE_SIZE + 1).get();
-
-  const cases = docs.slice(0, CASE_PAGE_SIZE).map((snapshot) => snapshot.data());
-  const lastCase = docs.length > CASE_PAGE_SIZE ? cases.at(-1) : undefined;
-  return { cases, nextCursor: lastCase ? { openedAt: lastCase.openedAt, id: lastCase.id } : null };
+  const { documents, nextCursor } = await queryPage(pageQuery, CASE_PAGE_SIZE);
+  return { cases: documents, nextCursor };
 }

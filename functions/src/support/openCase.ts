@@ -1,7 +1,8 @@
 import type { PaymentCaseKind } from '@aljihu/contracts';
 import type { Transaction as FirestoreTransaction } from 'firebase-admin/firestore';
+import { deriveId } from '../database/deriveId';
 import type { Dependencies } from '../dependencies';
-import { createCaseDocument, deriveCaseId, type CaseFields } from './createCaseDocument';
+import { createCaseDocument, type CaseFields } from './createCaseDocument';
 
 type CaseDependencies = Pick<Dependencies, 'database' | 'clock'>;
 
@@ -34,7 +35,7 @@ export function openPaymentCase(
 ): Promise<string> {
   return openCase(dependencies, firestoreTransaction, {
     ...fields,
-    id: deriveCaseId(fields.kind, key),
+    id: deriveId(fields.kind, key),
     category: 'payments',
   });
 }
@@ -47,7 +48,7 @@ export function openDeviceCase(
 ): Promise<string> {
   return openCase(dependencies, firestoreTransaction, {
     ...fields,
-    id: deriveCaseId('device_escalation', key),
+    id: deriveId('device_escalation', key),
     category: 'devices',
     kind: 'device_escalation',
   });

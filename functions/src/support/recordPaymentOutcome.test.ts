@@ -8,6 +8,8 @@ import {
 } from '@aljihu/dev/harness/builders/support';
 import { createMeterNumber } from '@aljihu/dev/sandbox/testData';
 import { expect, test } from 'vitest';
+import { expectLedgers } from '../payments/testing/expectLedgers';
+import { listCaseKinds } from '../payments/testing/storedRecords';
 import { startWithAgent, startWithDispute, startWithStuckTransfer } from './testing/caseBuilders';
 
 const note = 'Partner ticket 4471.';
@@ -31,6 +33,15 @@ async function startWithStuckPower(meterOutcome) {
   return { agent, supportCase };
 }
 
+/** Sends a transfer that meets fault, and records its success at amountKobo. */
+async function confirmMismatch(fault, amountKobo) {
+  const { backend, agent } = await startWithAgent();
+  const user = await createUserWithCard(backend);
+  await backend.sandbox.injectFault(fault);
+  const { id } = await findCase(agent, (await sendTransfer(user)).reference);
+  return { backend, ...(await recordOutcome(agent, id, { outcome: 'success', amountKobo })) };
+}
+
 test('a confirmed success completes the payment and resolves the case', async () => {
   const { agent, caseId } = await startWithStuckTransfer();
 
@@ -51,28 +62,50 @@ test('a failure that two agents confirm at once returns the total to the Rail on
   expect((await fetchBalances(user)).railKobo).toBe(200_000);
 });
 
-test('a difference in the confirmed amount is posted to suspense', async () => {
-  const { backend, agent, caseId } = await startWithStuckTransfer();
+test('a confirmed failure returns the total to the Rail', async () => {
+  const { backend, agent, transaction, caseId } = await startWithStuckTransfer();
 
-  await recordOutcome(agent, caseId, { outcome: 'success', amountKobo: 190_000 });
+  await recordOutcome(agent, caseId, { outcome: 'failed' });
 
-  const entries = await backend.database.ledgerEntries.get();
-  const postings = entries.docs.flatMap((entry) => entry.data().postings);
-  expect(postings.filter(({ account }) => account === 'suspense')).toMatchObject([
-    { amountKobo: 10_000 },
-  ]);
+  await expectLedgers(backend, transaction, { cards: -200_000, rail: 200_000 });
 });
 
-test('confirming a charge of another amount lets the transfer continue', async () => {
-  const { backend, agent } = await startWithAgent();
-  const user = await createUserWithCard(backend);
-  await backend.sandbox.injectFault({ call: 'charge', effect: 'wrong_amount' });
-  const supportCase = await findCase(agent, (await sendTransfer(user)).reference);
-
-  const { transaction } = await recordOutcome(agent, supportCase.id, { outcome: 'success' });
+test.each([
+  ['charge', { cards: -200_100, payees: 200_000, suspense: 100 }],
+  ['transfer', { cards: -200_000, payees: 200_100, suspense: -100 }],
+])('a %s confirmed at another amount posts the difference to suspense', async (call, expected) => {
+  const { backend, transaction } = await confirmMismatch({ call, effect: 'wrong_amount' }, 200_100);
 
   expect(transaction.status).toBe('success');
-  expect(await backend.sandbox.listDeliveries()).toHaveLength(1);
+  await expectLedgers(backend, transaction, expected);
+});
+
+test('the reversal of a confirmed amount clears its suspense', async () => {
+  const fault = { call: 'transfer', effect: 'wrong_amount' };
+  const { backend, transaction } = await confirmMismatch(fault, 200_100);
+
+  await backend.sandbox.reverseOperation(transaction.target);
+  await backend.deliverWebhooks();
+
+  await expectLedgers(backend, transaction, { cards: -200_000, rail: 200_000 });
+});
+
+test('a reversal that differs from the confirmed outcome opens a second case', async () => {
+  const fault = { call: 'transfer', effect: 'wrong_currency' };
+  const { backend, transaction } = await confirmMismatch(fault, 200_000);
+
+  await backend.sandbox.reverseOperation(transaction.target);
+  await backend.deliverWebhooks();
+
+  expect(await listCaseKinds(backend)).toContain('reconciliation_difference');
+});
+
+test('the failure of a purchase that awaits its token reverses it', async () => {
+  const { agent, supportCase } = await startWithStuckPower('lateToken');
+
+  const { transaction } = await recordOutcome(agent, supportCase.id, { outcome: 'failed' });
+
+  expect(transaction).toMatchObject({ status: 'reversed', refund: { destination: 'rail' } });
 });
 
 test('the success of a prepaid power purchase is refused without its token', async () => {

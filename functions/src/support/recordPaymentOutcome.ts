@@ -1,12 +1,8 @@
-import {
-  ApiError,
-  isPowerTokenStep,
-  type OperationInput,
-  type OperationOutput,
-} from '@aljihu/contracts';
+import { ApiError, type OperationInput, type OperationOutput } from '@aljihu/contracts';
 import type { SupportContext } from '../api/context';
-import { recordConfirmedOutcome } from '../payments/recordConfirmedOutcome';
+import { commitAgentChange } from '../payments/commit/commitAgentChange';
 import { resumeTransaction } from '../payments/resumeTransaction';
+import { applyConfirmedOutcome } from '../payments/transitions/applyConfirmedOutcome';
 import { findBlockedStep } from './caseRules';
 import { createUnavailableActionError, loadUnresolvedCase } from './loadCase';
 import { loadCaseDetail } from './loadCaseDetail';
@@ -18,7 +14,7 @@ export async function recordPaymentOutcome(
   input: OperationInput<'recordPaymentOutcome'>,
 ): Promise<OperationOutput<'recordPaymentOutcome'>> {
   const { database } = context;
-  const { caseId, reference, outcome, amountKobo, token = null, note } = input;
+  const { caseId, reference, outcome, note } = input;
 
   const { commit, resolvedCase } = await database.firestore.runTransaction(
     async (firestoreTransaction) => {
@@ -34,21 +30,10 @@ export async function recordPaymentOutcome(
           `transactionId ${transaction.id} has no blocked step with the given reference`,
         );
       }
-      // A step opens one case, so a token that is still missing after it would go unnoticed.
-      if (outcome === 'success' && token === null && isPowerTokenStep(transaction, step)) {
-        throw new ApiError(
-          'invalid_input',
-          'token is null for a successful prepaid power purchase',
-        );
-      }
       return {
-        commit: await recordConfirmedOutcome(context, firestoreTransaction, {
-          transactionId: transaction.id,
-          reference,
-          outcome,
-          amountKobo,
-          token,
-        }),
+        commit: await commitAgentChange(context, firestoreTransaction, transaction.id, (change) =>
+          applyConfirmedOutcome(change, input),
+        ),
         resolvedCase: writeCaseStatus(context, firestoreTransaction, supportCase, {
           status: `resolved_outcome_${outcome}`,
           note,

@@ -1,10 +1,8 @@
 import { ApiError, type OperationInput, type OperationOutput } from '@aljihu/contracts';
 import type { SupportContext } from '../api/context';
-import {
-  approveEscalatedDevice,
-  notifySupportApproval,
-  rejectEscalatedDevice,
-} from '../devices/escalationDecisions';
+import { approveEscalatedDevice } from '../devices/approveEscalatedDevice';
+import { REVOKED_DEVICE_FIELDS } from '../devices/deviceRules';
+import { sendSecurityAlert } from '../devices/sendSecurityAlert';
 import { isAwaitingAgentDecision } from './caseRules';
 import { getCase } from './getCase';
 import { createUnavailableActionError, loadUnresolvedCase } from './loadCase';
@@ -28,19 +26,19 @@ export async function resolveDeviceCase(
     }
 
     if (decision === 'reject') {
-      await rejectEscalatedDevice(context, firestoreTransaction, device.id);
+      firestoreTransaction.update(database.devices.doc(device.id), REVOKED_DEVICE_FIELDS);
       const status = 'resolved_device_rejected';
       writeCaseStatus(context, firestoreTransaction, supportCase, { status, note });
       return null;
     }
-    const changedDevice = await approveEscalatedDevice(context, firestoreTransaction, device.id);
+    const changedDevice = await approveEscalatedDevice(context, firestoreTransaction, device);
     const status = 'resolved_device_approved';
     writeCaseStatus(context, firestoreTransaction, supportCase, { status, note });
     return changedDevice;
   });
 
-  if (approvedDevice) {
-    await notifySupportApproval(context, approvedDevice);
+  if (approvedDevice?.status === 'pending') {
+    await sendSecurityAlert(context, 'supportApproved', approvedDevice);
   }
   return getCase(context, { caseId });
 }

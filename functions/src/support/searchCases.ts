@@ -7,6 +7,7 @@ import {
 import type { Query } from 'firebase-admin/firestore';
 import type { SupportContext } from '../api/context';
 import type { Database } from '../database/createDatabase';
+import { findDocument } from '../database/queryDocuments';
 import type { CaseDocument } from '../database/supportCollections';
 import { loadCasePage } from './loadCasePage';
 
@@ -28,8 +29,8 @@ async function buildCaseQuery(
 ): Promise<Query<CaseDocument> | null> {
   const phoneNumber = parsePhoneNumber(text);
   if (phoneNumber.ok) {
-    const userId = await findFirstId(users.where('phone', '==', phoneNumber.value));
-    return userId ? supportCases.where('userId', '==', userId) : null;
+    const user = await findDocument(users.where('phone', '==', phoneNumber.value));
+    return user ? supportCases.where('userId', '==', user.id) : null;
   }
 
   const compactText = cleanPastedText(text)
@@ -37,14 +38,12 @@ async function buildCaseQuery(
     .replace(/[\s#-]/g, '');
   const receiptCode = RECEIPT_REFERENCE.exec(compactText)?.[1];
   if (receiptCode) {
-    const id = await findFirstId(transactions.where('reference', '==', `ALJ-${receiptCode}`));
-    return id ? supportCases.where('transactionId', '==', id) : null;
+    const transaction = await findDocument(
+      transactions.where('reference', '==', `ALJ-${receiptCode}`),
+    );
+    return transaction ? supportCases.where('transactionId', '==', transaction.id) : null;
   }
 
   const caseCode = CASE_REFERENCE.exec(compactText)?.[1];
   return caseCode ? supportCases.where('reference', '==', `CS-${caseCode}`) : null;
-}
-
-async function findFirstId(query: Query): Promise<string | undefined> {
-  return (await query.select().limit(1).get()).docs[0]?.id;
 }

@@ -1,27 +1,24 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getFunctions } from 'firebase-admin/functions';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { startLoopbackServer } from '../partner/testing/startLoopbackServer';
 import { createCloudTasksScheduler } from './createCloudTasksScheduler';
 
 /** Schedules one poll through the Admin SDK, and returns the request that a loopback server got. */
 async function captureEnqueueRequest(transactionId, runAt) {
   const requests = [];
-  const server = createServer(async (request, response) => {
+  const url = await startLoopbackServer(async (request, response) => {
     requests.push({ path: request.url, ...(await json(request)) });
     response.end('{}');
-  }).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  vi.stubEnv('CLOUD_TASKS_EMULATOR_HOST', `127.0.0.1:${server.address().port}`);
+  });
+  vi.stubEnv('CLOUD_TASKS_EMULATOR_HOST', new URL(url).host);
   const app = initializeApp(
     { projectId: 'demo-tasks', serviceAccountId: 'functions@demo-tasks.iam.gserviceaccount.com' },
     'tasks',
   );
   onTestFinished(async () => {
     vi.unstubAllEnvs();
-    server.close();
     await deleteApp(app);
   });
 

@@ -1,5 +1,5 @@
 import type { KycStatus, VerificationFailureReason } from '@aljihu/contracts';
-import type { Transaction } from 'firebase-admin/firestore';
+import type { Transaction as FirestoreTransaction } from 'firebase-admin/firestore';
 import { computeHmac } from '../auth/hashes';
 import type { VerificationDocument } from '../database/cardCollections';
 import type { Dependencies } from '../dependencies';
@@ -7,7 +7,7 @@ import type { IdentityCheck } from '../partner/PaymentsPartner';
 
 function recordFailure(
   { database }: Dependencies,
-  firestoreTransaction: Transaction,
+  firestoreTransaction: FirestoreTransaction,
   verification: VerificationDocument,
   failureReason: VerificationFailureReason,
 ): KycStatus {
@@ -27,7 +27,7 @@ function recordFailure(
 // The BVN is claimed only after its selfie matched, so knowing a BVN cannot reserve or probe it.
 async function recordPass(
   dependencies: Dependencies,
-  firestoreTransaction: Transaction,
+  firestoreTransaction: FirestoreTransaction,
   verification: VerificationDocument,
   { fullName, fingerprint }: Extract<IdentityCheck, { status: 'passed' }>,
 ): Promise<KycStatus> {

@@ -1,9 +1,8 @@
 import { DAY_MS, type Verification } from '@aljihu/contracts';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { UserDocument } from '../database/accessCollections';
 import type { VerificationDocument } from '../database/cardCollections';
 import type { Database } from '../database/createDatabase';
-import { loadDocuments, requireDocument } from '../database/loadDocuments';
+import { loadDocuments, requireDocument, type DocumentReader } from '../database/loadDocuments';
 
 const MAX_FAILED_ATTEMPT_COUNT = 3;
 const ATTEMPT_RESET_DELAY_MS = DAY_MS;
@@ -17,7 +16,7 @@ interface VerificationState {
 export async function loadVerificationState(
   database: Database,
   userId: string,
-  reader: Firestore | Transaction = database.firestore,
+  reader: DocumentReader = database.firestore,
 ): Promise<VerificationState> {
   const userReference = database.users.doc(userId);
   const [user, verification] = await loadDocuments(

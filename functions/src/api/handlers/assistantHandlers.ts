@@ -6,7 +6,7 @@ import { forgetAssistantItem } from '../../assistant/forgetAssistantItem';
 import { listAssistantItems } from '../../assistant/listAssistantItems';
 import { openReminder } from '../../assistant/openReminder';
 import { sendAssistantMessage } from '../../assistant/sendAssistantMessage';
-import { loadActiveCards } from '../../cards/loadActiveCards';
+import { loadActiveCards } from '../../cards/loadCards';
 import { loadPaymentOptions } from '../../payments/forms/loadPaymentOptions';
 import { consumeRateLimit, type RateLimit } from '../consumeRateLimit';
 import type { WalletContext } from '../context';

@@ -1,4 +1,4 @@
-export type CardBrand = 'verve' | 'mastercard' | 'visa';
+import type { CardBrand } from '@aljihu/contracts';
 
 export interface PartnerCard {
   cardToken: string;
@@ -29,7 +29,7 @@ export interface CardFormCapability {
   }): Promise<{ formId: string; formUrl: string; expiresAt: number }>;
   /** Returns null for an unknown formId. */
   getForm(formId: string): Promise<CardForm | null>;
-  /** Idempotent. Revokes the form's token unless it was activated, and returns anything taken. */
+  /** Idempotent. Unless its card was activated, revokes the form's token and refunds any charge. */
   cancelForm(formId: string): Promise<void>;
 }
 

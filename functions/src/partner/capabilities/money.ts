@@ -1,3 +1,5 @@
+import type { FailureReason } from '@aljihu/contracts';
+
 /** An adapter makes a finished 3-D Secure page redirect here, which closes the phone's browser. */
 export const CHALLENGE_RETURN_URL = 'aljihu://card-challenge';
 
@@ -27,23 +29,7 @@ export type MoneyRequest = BaseRequest &
 
 export type MoneyKind = MoneyRequest['kind'];
 
-export type MoneyFailureReason =
-  | 'insufficient_funds'
-  | 'card_declined'
-  | 'card_expired'
-  | 'challenge_cancelled'
-  | 'challenge_expired'
-  | 'account_not_found'
-  | 'bank_unavailable'
-  | 'customer_not_found'
-  | 'biller_unavailable'
-  | 'price_changed'
-  | 'amount_below_minimum'
-  | 'duplicate_purchase'
-  | 'checkout_already_paid'
-  | 'checkout_expired'
-  | 'invalid_request'
-  | 'processing_failed';
+export type MoneyFailureReason = Exclude<FailureReason, 'hold_released'>;
 
 export interface PowerDelivery {
   /** 20 digits. Null while a prepaid token is late, and always for a postpaid meter. */

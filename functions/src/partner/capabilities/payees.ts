@@ -1,13 +1,4 @@
-export interface Bank {
-  /** The NIP code. */
-  bankCode: string;
-  slug: string;
-  name: string;
-  /** The 3-digit or 5-digit code in the NUBAN check digit, when the bank uses one. */
-  checkCode: string | null;
-  /** True when account numbers are phone numbers without the leading zero. */
-  usesPhoneNumbers: boolean;
-}
+import type { Bank, BillKind, Customer, Plan } from '@aljihu/contracts';
 
 export type AccountResolution =
   | { status: 'resolved'; accountName: string }
@@ -19,8 +10,6 @@ export interface BankCapability {
   resolveAccount(account: { bankCode: string; accountNumber: string }): Promise<AccountResolution>;
 }
 
-export type BillKind = 'airtime' | 'data' | 'cable' | 'power';
-
 export interface Biller {
   slug: string;
   name: string;
@@ -28,34 +17,6 @@ export interface Biller {
   kinds: BillKind[];
   minAmountKobo: number;
 }
-
-export interface Plan {
-  planId: string;
-  name: string;
-  amountKobo: number;
-  validityDays: number;
-  /** Set for a data plan, where 1 GB is 1024. */
-  megabytes: number | null;
-}
-
-export type Customer =
-  | {
-      kind: 'meter';
-      name: string;
-      meterType: 'prepaid' | 'postpaid';
-      address: string;
-      minAmountKobo: number;
-      arrearsKobo: number;
-    }
-  | {
-      kind: 'smartcard';
-      name: string;
-      /** The current bouquet. */
-      planId: string;
-      planName: string;
-      dueAt: number;
-      renewalAmountKobo: number;
-    };
 
 export type CustomerValidation =
   | { status: 'valid'; customer: Customer }

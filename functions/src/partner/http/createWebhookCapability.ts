@@ -1,20 +1,18 @@
-import { timingSafeEqual } from 'node:crypto';
+import { isSameHash } from '../../auth/hashes';
 import type { WebhookCapability } from '../PaymentsPartner';
 import { SIGNATURE_HEADER, signWebhookBody } from '../wire/signWebhookBody';
 import { webhookEventSchema, type AuthorizationReply } from '../wire/webhookSchemas';
 import { parseJsonBody } from './parseJsonBody';
 
-function isSignatureEqual(signature: unknown, expectedSignature: string): boolean {
-  if (typeof signature !== 'string') return false;
-  const actual = Buffer.from(signature.toLowerCase());
-  const expected = Buffer.from(expectedSignature);
-  return actual.length === expected.length && timingSafeEqual(actual, expected);
-}
-
 export function createWebhookCapability(webhookSecret: string): WebhookCapability {
   return {
     parseWebhook: ({ rawBody, headers }) => {
-      if (!isSignatureEqual(headers[SIGNATURE_HEADER], signWebhookBody(webhookSecret, rawBody))) {
+      const signature = headers[SIGNATURE_HEADER];
+      const expectedSignature = signWebhookBody(webhookSecret, rawBody);
+      if (
+        typeof signature !== 'string' ||
+        !isSameHash(signature.toLowerCase(), expectedSignature)
+      ) {
         return { status: 'invalid_signature' };
       }
       const event = parseJsonBody(webhookEventSchema, Buffer.from(rawBody).toString());

@@ -1,3 +1,4 @@
+import { CARD_BRANDS } from '@aljihu/contracts';
 import { idSchema, koboSchema } from '@aljihu/contracts/schemas';
 import * as z from 'zod';
 import { currencySchema, identifierSchema, textSchema } from './fields';
@@ -5,7 +6,7 @@ import { currencySchema, identifierSchema, textSchema } from './fields';
 export const cardSchema = z.object({
   cardToken: identifierSchema,
   last4: z.string().regex(/^\d{4}$/),
-  brand: z.enum(['verve', 'mastercard', 'visa']),
+  brand: z.enum(CARD_BRANDS),
   expiryMonth: z.int().min(1).max(12),
   expiryYear: z.int().min(2000).max(2199),
 });

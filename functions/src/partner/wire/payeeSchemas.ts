@@ -1,3 +1,4 @@
+import { BILL_KINDS } from '@aljihu/contracts';
 import { koboSchema, timestampSchema } from '@aljihu/contracts/schemas';
 import * as z from 'zod';
 import { currencySchema, identifierSchema, textSchema } from './fields';
@@ -21,7 +22,7 @@ export const accountResolutionSchema = z.discriminatedUnion('status', [
 export const billerSchema = z.object({
   slug: identifierSchema,
   name: textSchema,
-  kinds: z.array(z.enum(['airtime', 'data', 'cable', 'power'])).max(4),
+  kinds: z.array(z.enum(BILL_KINDS)).max(4),
   minAmountKobo: koboSchema,
 });
 

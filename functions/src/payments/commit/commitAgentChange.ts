@@ -1,5 +1,5 @@
 import type { Transaction as FirestoreTransaction } from 'firebase-admin/firestore';
-import { loadDocuments, requireDocument } from '../../database/loadDocuments';
+import { loadRequiredDocument } from '../../database/loadDocuments';
 import type { Dependencies } from '../../dependencies';
 import { loadWallet } from '../loadWallet';
 import { updatePollSchedule } from '../transitions/pollSchedule';
@@ -18,8 +18,7 @@ export async function commitAgentChange(
 ): Promise<TransactionCommit> {
   const { database } = dependencies;
   const reference = database.transactions.doc(transactionId);
-  const [stored] = await loadDocuments(firestoreTransaction, reference);
-  const before = requireDocument(stored, reference.path);
+  const before = await loadRequiredDocument(reference, firestoreTransaction);
   const [wallet] = await loadWallet(database, firestoreTransaction, before.userId);
 
   const change = createChange(dependencies, before, wallet.rail.balanceKobo);

@@ -32,7 +32,7 @@ function buildDocument(
     id,
     userId: user.id,
     cardId: payment.card?.id ?? null,
-    reference: `ALJ-${id.slice(0, 12).toUpperCase()}`,
+    reference: `ALJ-${id.slice(-12).toUpperCase()}`,
     version: 0,
     status: 'pending',
     isFunded: false,

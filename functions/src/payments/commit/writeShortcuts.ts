@@ -1,4 +1,5 @@
 import { addRepeatChip } from '@aljihu/contracts';
+import { deriveId } from '../../database/deriveId';
 import type { PaymentShortcutsDocument } from '../../database/paymentCollections';
 import { buildSearchTokens, listNumberForms } from '../../search/searchTokens';
 import type { CommitContext } from './CommitContext';
@@ -8,7 +9,7 @@ function writeRecipient({ database, firestoreTransaction, transaction, now }: Co
   if (type !== 'transfer' || bank === null || targetName === null) {
     return;
   }
-  const id = `${userId}_${bank.id}_${accountNumber}`;
+  const id = deriveId(userId, bank.id, accountNumber);
   firestoreTransaction.set(database.recipients.doc(id), {
     id,
     userId,

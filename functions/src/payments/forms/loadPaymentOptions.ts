@@ -1,6 +1,6 @@
 import type { PaymentOptions, PaymentType } from '@aljihu/contracts';
 import type { WalletContext } from '../../api/context';
-import { loadActiveCards } from '../../cards/loadActiveCards';
+import { loadActiveCards } from '../../cards/loadCards';
 import { getMaxAmountKobo } from '../limits';
 import { loadPayer, type Payer } from '../loadWallet';
 import { listSourceOptions } from '../sources';

@@ -1,5 +1,6 @@
 import { MAX_RECIPIENT_COUNT, type OperationInput, type OperationOutput } from '@aljihu/contracts';
 import type { WalletContext } from '../../api/context';
+import { queryDocuments } from '../../database/queryDocuments';
 import { getQueryTokens } from '../../search/searchTokens';
 
 // Firestore matches one token, so a query of several words needs more candidates than results.
@@ -12,15 +13,15 @@ export async function searchRecipients(
 ): Promise<OperationOutput<'searchRecipients'>> {
   const [firstToken, ...otherTokens] = getQueryTokens(query);
   const userRecipients = database.recipients.where('userId', '==', userId);
-  const candidates = firstToken
+  const candidateQuery = firstToken
     ? userRecipients.where('searchTokens', 'array-contains', firstToken)
     : userRecipients;
-  const snapshots = await candidates
-    .orderBy('lastPaidAt', 'desc')
-    .limit(otherTokens.length > 0 ? MAX_CANDIDATE_COUNT : MAX_RECIPIENT_COUNT)
-    .get();
-  const recipients = snapshots.docs
-    .map((snapshot) => snapshot.data())
-    .filter(({ searchTokens }) => otherTokens.every((token) => searchTokens.includes(token)));
+  const readLimit = otherTokens.length > 0 ? MAX_CANDIDATE_COUNT : MAX_RECIPIENT_COUNT;
+  const candidates = await queryDocuments(
+    candidateQuery.orderBy('lastPaidAt', 'desc').limit(readLimit),
+  );
+  const recipients = candidates.filter(({ searchTokens }) =>
+    otherTokens.every((token) => searchTokens.includes(token)),
+  );
   return { recipients: recipients.slice(0, MAX_RECIPIENT_COUNT) };
 }

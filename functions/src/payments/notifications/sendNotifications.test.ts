@@ -8,7 +8,7 @@ import {
 } from '@aljihu/dev/harness/builders/payments';
 import { createAccountNumber, createMeterNumber } from '@aljihu/dev/sandbox/testData';
 import { expect, test, vi } from 'vitest';
-import { refundTransaction } from '../testing/agentDecisions';
+import { refundTransaction } from '../testing/refundTransaction';
 import { startPaymentTest } from '../testing/startPaymentTest';
 
 const ACTIVITY_TOKEN = 'a1b2c3';

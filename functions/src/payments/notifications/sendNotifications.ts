@@ -10,7 +10,7 @@ import { findStep } from '../steps';
 import { describePayment, describeToken } from './describePayment';
 
 /** A push is sent when this value changes. Progress within the polling window leaves it as it is. */
-function getAnnouncedState(transaction: TransactionDocument | null): string {
+function getNotifiedState(transaction: TransactionDocument | null): string {
   if (transaction === null || transaction.status === 'pending') {
     return transaction?.isDelayed ? 'delayed' : 'pending';
   }
@@ -21,7 +21,7 @@ async function sendResultPush(
   notifyPayer: Notifier,
   { before, transaction }: TransactionCommit,
 ): Promise<void> {
-  if (getAnnouncedState(transaction) === getAnnouncedState(before)) {
+  if (getNotifiedState(transaction) === getNotifiedState(before)) {
     return;
   }
   // On Android this replaces the app's own status notification, whose identifier is the same.
@@ -50,7 +50,7 @@ async function updateLiveActivity(
   });
 }
 
-/** A token in the partner's first prompt reply gets no SMS, which would only delay Result. */
+/** A token that confirmPayment returns gets no SMS, which would only delay that response. */
 async function sendLateTokenSms(
   { database, partner, clock }: Dependencies,
   { before, transaction }: TransactionCommit,

@@ -1,13 +1,12 @@
-import { requireDocument } from '../../database/loadDocuments';
+import { loadRequiredDocument } from '../../database/loadDocuments';
 import type { TransactionDocument } from '../../database/paymentCollections';
 import type { Dependencies } from '../../dependencies';
 
-export async function loadTransactionDocument(
+export function loadTransactionDocument(
   { database }: Dependencies,
   { id }: { id: string },
 ): Promise<TransactionDocument> {
-  const snapshot = await database.transactions.doc(id).get();
-  return requireDocument(snapshot.data(), snapshot.ref.path);
+  return loadRequiredDocument(database.transactions.doc(id));
 }
 
 export async function listCaseKinds({ database }: Dependencies): Promise<string[]> {

@@ -6,8 +6,8 @@ import {
 } from '@aljihu/dev/harness/builders/payments';
 import { expect, test, vi } from 'vitest';
 import { pollTransaction } from '../pollTransaction';
-import { refundTransaction } from '../testing/agentDecisions';
 import { expectLedgers } from '../testing/expectLedgers';
+import { refundTransaction } from '../testing/refundTransaction';
 import { startPaymentTest, type PaymentTest } from '../testing/startPaymentTest';
 import { listCaseKinds } from '../testing/storedRecords';
 

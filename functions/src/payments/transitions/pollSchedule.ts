@@ -24,7 +24,7 @@ export function isPollDue({ nextPollAt }: TransactionDocument, now: number): boo
 
 /** The backoff equals the time since the polling window ended, so it doubles with each poll. */
 function getPollDelayMs(step: Step, elapsedMs: number): number {
-  // Nobody waits on a hold, and its settlement takes days, so it has no 10 s polls.
+  // A hold settles in days and has no Result screen, so it skips the polling window.
   const windowEndMs = isHold(step) ? FIRST_POLL_DELAY_MS : POLL_WINDOW_END_MS;
   if (elapsedMs < windowEndMs) {
     return Math.max(FIRST_POLL_DELAY_MS - elapsedMs, POLL_INTERVAL_MS);

@@ -11,8 +11,8 @@ import {
 } from '@aljihu/dev/harness/builders/payments';
 import { createMeterNumber } from '@aljihu/dev/sandbox/testData';
 import { describe, expect, test } from 'vitest';
-import { refundTransaction } from '../testing/agentDecisions';
 import { expectLedgers } from '../testing/expectLedgers';
+import { refundTransaction } from '../testing/refundTransaction';
 import { startPaymentTest, type PaymentTest } from '../testing/startPaymentTest';
 import { listCaseKinds } from '../testing/storedRecords';
 

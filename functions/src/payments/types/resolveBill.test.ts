@@ -75,7 +75,7 @@ test.each([
     buildPowerRequest({ customerId: createMeterNumber('notFound') }),
   ],
   [
-    'a silent biller',
+    'an unavailable biller',
     'biller_unavailable',
     buildCableRequest({ customerId: createSmartcardNumber('unavailable') }),
   ],

@@ -1,7 +1,12 @@
-import { ApiError, type BillKind, type Payment, type PaymentRequest } from '@aljihu/contracts';
+import {
+  ApiError,
+  type BillKind,
+  type Customer,
+  type Payment,
+  type PaymentRequest,
+} from '@aljihu/contracts';
 import { loadBillers } from '../../catalog/loadCatalog';
 import type { Dependencies } from '../../dependencies';
-import type { Customer } from '../../partner/PaymentsPartner';
 import { buildPayment } from '../buildPayment';
 import { assertMinimumAmount } from '../limits';
 import type { ResolvedPayment } from './ResolvedPayment';

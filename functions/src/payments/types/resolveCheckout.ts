@@ -1,6 +1,7 @@
 import { ApiError } from '@aljihu/contracts';
 import type { WalletContext } from '../../api/context';
 import type { TransactionDocument } from '../../database/paymentCollections';
+import { findDocument } from '../../database/queryDocuments';
 import type { Checkout } from '../../partner/PaymentsPartner';
 import { buildPayment } from '../buildPayment';
 import { assertSupportedCurrency } from '../currency';
@@ -11,21 +12,21 @@ export async function loadCheckout(
   { partner, database, userId }: WalletContext,
   checkoutId: string,
 ): Promise<{ checkout: Checkout; transaction: TransactionDocument | null }> {
-  const [checkout, payments] = await Promise.all([
+  const [checkout, transaction = null] = await Promise.all([
     partner.checkouts.getCheckout(checkoutId),
-    database.transactions
-      .where('userId', '==', userId)
-      .where('target', '==', checkoutId)
-      .where('type', '==', 'checkout')
-      .where('status', 'in', ['pending', 'success'])
-      .limit(1)
-      .get(),
+    findDocument(
+      database.transactions
+        .where('userId', '==', userId)
+        .where('target', '==', checkoutId)
+        .where('type', '==', 'checkout')
+        .where('status', 'in', ['pending', 'success']),
+    ),
   ]);
   if (!checkout) {
     throw new ApiError('checkout_not_found', `the partner has no checkoutId ${checkoutId}`);
   }
   assertSupportedCurrency(checkout.currency);
-  return { checkout, transaction: payments.docs[0]?.data() ?? null };
+  return { checkout, transaction };
 }
 
 export async function resolveCheckout(

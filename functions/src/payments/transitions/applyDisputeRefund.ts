@@ -1,18 +1,9 @@
 import { ApiError } from '@aljihu/contracts';
-import type { Transaction as FirestoreTransaction } from 'firebase-admin/firestore';
-import type { TransactionDocument } from '../database/paymentCollections';
-import type { Dependencies } from '../dependencies';
-import { moveAmount } from '../ledger/postings';
-import { commitAgentChange } from './commit/commitAgentChange';
-import type { TransactionCommit } from './commit/commitChange';
-import { findStep } from './steps';
-import {
-  getRailCreditKobo,
-  returnToRail,
-  reverseSuccess,
-  startCardRefund,
-} from './transitions/refunds';
-import { addEntry, type TransactionChange } from './transitions/TransactionChange';
+import type { TransactionDocument } from '../../database/paymentCollections';
+import { moveAmount } from '../../ledger/postings';
+import { findStep } from '../steps';
+import { getRailCreditKobo, returnToRail, reverseSuccess, startCardRefund } from './refunds';
+import { addEntry, type TransactionChange } from './TransactionChange';
 
 function assertRefundable({ id, type, status, isFunded }: TransactionDocument): void {
   if (status === 'pending') {
@@ -32,7 +23,8 @@ function isRefunded(transaction: TransactionDocument): boolean {
   return isAtSource || findStep(transaction, 'refund') !== undefined;
 }
 
-function applyDisputeRefund(change: TransactionChange): void {
+/** Returns a final Transaction's total to its original source, unless that has been done. */
+export function applyDisputeRefund(change: TransactionChange): void {
   const { transaction, railBalanceKobo } = change;
   assertRefundable(transaction);
   if (isRefunded(transaction)) {
@@ -59,13 +51,4 @@ function applyDisputeRefund(change: TransactionChange): void {
   } else {
     returnToRail(change, 'returned_to_rail');
   }
-}
-
-/** Returns a final Transaction's total to its original source, unless that has been done. */
-export function refundDisputedTransaction(
-  dependencies: Dependencies,
-  firestoreTransaction: FirestoreTransaction,
-  transactionId: string,
-): Promise<TransactionCommit> {
-  return commitAgentChange(dependencies, firestoreTransaction, transactionId, applyDisputeRefund);
 }
