@@ -1,6 +1,6 @@
 import { createPhoneNumber } from '@aljihu/dev/harness/builders/access';
 import { createAccountNumber, createCardNumber, getHolderName } from '@aljihu/dev/sandbox/testData';
-import { fillField, pressButton, waitForText } from '@aljihu/dev/screenshots/paymentSteps';
+import { fillField, pressButton, waitForText } from '@aljihu/dev/screenshots/steps';
 import access from '@aljihu/mobile/src/i18n/locales/yo/access.json' with { type: 'json' };
 import activity from '@aljihu/mobile/src/i18n/locales/yo/activity.json' with { type: 'json' };
 import cards from '@aljihu/mobile/src/i18n/locales/yo/cards.json' with { type: 'json' };
@@ -18,6 +18,7 @@ async function readInboxCode(page: Page, phoneNumber: string) {
 test('a new user signs in, picks Yoruba, adds a card, sends ₦2,000 and opens the receipt', async ({
   page,
 }) => {
+  test.slow(true, 'Metro bundles the preview during the first page load');
   const phoneNumber = createPhoneNumber();
   const accountNumber = createAccountNumber();
   await page.goto('/');

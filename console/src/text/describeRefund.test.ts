@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { describeRefund, describeRefundBlock } from './describeRefund';
+import { describeRefund, describeRefundRefusal } from './describeRefund';
 
 const railRefund = { destination: 'rail', status: 'completed' };
 
@@ -23,5 +23,5 @@ test.each([
   [{ status: 'pending' }, 'still pending'],
   [{ type: 'card_fee' }, 'never refunded'],
 ])('a Transaction with %o cannot be refunded', (fields, expectedText) => {
-  expect(describeRefundBlock(buildTransaction(fields))).toContain(expectedText);
+  expect(describeRefundRefusal(buildTransaction(fields))).toContain(expectedText);
 });

@@ -1,9 +1,12 @@
 import { formatCardLabel, formatNaira, type Transaction } from '@aljihu/contracts';
 
+export const PENDING_PAYMENT_MESSAGE =
+  'The payment is still pending. It can be refunded once it has finished.';
+
 /** Returns why the server would refuse a refund now, or null. */
-export function describeRefundBlock({ type, status }: Transaction): string | null {
+export function describeRefundRefusal({ type, status }: Transaction): string | null {
   if (status === 'pending') {
-    return 'The payment is still pending. It can be refunded once it has finished.';
+    return PENDING_PAYMENT_MESSAGE;
   }
   return type === 'card_fee' && status === 'success'
     ? 'The fee of an added card is never refunded.'

@@ -1,14 +1,14 @@
 import { ApiError, formatNaira, type ErrorCode } from '@aljihu/contracts';
 import { FirebaseError } from 'firebase/app';
+import { PENDING_PAYMENT_MESSAGE } from './describeRefund';
 
 const API_ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
-  not_found: 'This case does not exist. Check the link, or search for its reference.',
   invalid_input: 'The server did not accept these details. Check them and try again.',
   case_resolved: 'This case is already resolved, so nothing was changed. Check its history.',
   case_action_unavailable: 'This action no longer fits the case. Check its current state.',
   case_limit_reached: 'This case cannot hold more notes or updates. It can still be resolved.',
   approval_not_pending: 'This device is no longer waiting for approval. Close the case instead.',
-  transaction_not_final: 'The payment is still pending. It can be refunded once it has finished.',
+  transaction_not_final: PENDING_PAYMENT_MESSAGE,
   transaction_not_pending: 'The partner has already reported an outcome. Check the receipt.',
   transaction_not_refundable: 'This payment cannot be refunded.',
 };

@@ -35,7 +35,7 @@ export const PAYMENT_STATUS_BADGES: Record<TransactionStatus | PartnerStep['stat
     waiting: { label: 'Not sent', tone: 'neutral' },
     pending: { label: 'Pending', tone: 'pending' },
     success: { label: 'Successful', tone: 'success' },
-    succeeded: { label: 'Succeeded', tone: 'success' },
+    succeeded: { label: 'Successful', tone: 'success' },
     failed: { label: 'Failed', tone: 'error' },
     reversed: { label: 'Reversed', tone: 'info' },
   };

@@ -70,6 +70,13 @@ signedInTest('an empty search result passes axe', async ({ page }) => {
   await expectNoViolations(page);
 });
 
+signedInTest('an unknown case passes axe', async ({ page }) => {
+  await page.goto('/cases/unknown');
+  await expect(page.getByText('Case not found')).toBeVisible();
+
+  await expectNoViolations(page);
+});
+
 signedInTest(
   'a dispute passes axe before, during and after its refund',
   async ({ page, backend }) => {

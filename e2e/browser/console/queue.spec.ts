@@ -35,6 +35,16 @@ test('a search by phone number finds the case and keeps the number out of the UR
   await expect(page).toHaveURL('/search');
 });
 
+test('a case leads back to the queue from which it was opened', async ({ page, backend }) => {
+  await createDisputedTransfer(backend);
+  await page.goto('/disputes');
+  await page.getByRole('rowheader').getByRole('link').first().click();
+
+  await page.getByRole('link', { name: 'Back to the queue' }).click();
+
+  await expect(page).toHaveURL('/disputes');
+});
+
 test('a queue that failed to load can be retried', async ({ page }) => {
   await page.route('**/handleSupportCall', (route) => route.abort());
   await page.goto('/disputes');
@@ -49,5 +59,5 @@ test('a queue that failed to load can be retried', async ({ page }) => {
 test('a link to an unknown case says so', async ({ page }) => {
   await page.goto('/cases/unknown');
 
-  await expect(page.getByRole('alert')).toContainText('This case does not exist');
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Case not found');
 });

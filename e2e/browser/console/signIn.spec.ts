@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createAgent, createDisputedTransfer } from '@aljihu/dev/harness/builders/support';
 import { expect } from '@playwright/test';
 import {
@@ -17,6 +18,16 @@ test('a wrong password is refused, and the email is kept', async ({ page, backen
 
   await expect(page.getByRole('alert')).toHaveText('Wrong email or password.');
   await expect(page.getByLabel('Email')).toHaveValue(email);
+});
+
+test('an account without the support role is refused', async ({ page, manualClockBackend }) => {
+  const login = { email: `${randomUUID()}@aljihu.test`, password: randomUUID() };
+  await manualClockBackend.auth.createUser(login);
+  await page.goto('/');
+
+  await submitLogin(page, login);
+
+  await expect(page.getByText('This account has no access to the console')).toBeVisible();
 });
 
 test('an agent can request a password reset', async ({ page, backend }) => {
@@ -50,7 +61,7 @@ signedInTest(
   },
 );
 
-signedInTest('sign-out outlasts a reload', async ({ page, agent }) => {
+signedInTest('sign-out persists after a reload', async ({ page, agent }) => {
   await clickButton(page, 'Sign out');
   await expect(page.getByText(agent.email)).toBeHidden();
 

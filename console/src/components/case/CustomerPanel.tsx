@@ -28,7 +28,7 @@ interface CustomerPanelProps {
   card: Card | null;
 }
 
-function describeFreeze({ frozen, openDisputeIds }: Card): string {
+function describeCardState({ frozen, openDisputeIds }: Card): string {
   const disputeCount = openDisputeIds.length;
   if (disputeCount > 0) {
     return `Frozen by ${disputeCount} open ${disputeCount === 1 ? 'dispute' : 'disputes'}`;
@@ -48,7 +48,7 @@ export function CustomerPanel({ customer, card }: CustomerPanelProps): ReactElem
           Recovery: RECOVERY_LABELS[customer.recoveryMethod],
           'Rail balance': formatNaira(customer.railKobo),
           Joined: formatDateTime(customer.createdAt),
-          ...(card && { [formatCardLabel(card)]: describeFreeze(card) }),
+          ...(card && { [formatCardLabel(card)]: describeCardState(card) }),
         }}
       />
     </Panel>

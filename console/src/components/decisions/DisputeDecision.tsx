@@ -1,7 +1,7 @@
 import { formatNaira, MAX_CASE_MESSAGE_LENGTH, type Transaction } from '@aljihu/contracts';
 import { Undo2, X } from 'lucide-react';
 import type { ReactElement } from 'react';
-import { describeRefund, describeRefundBlock } from '../../text/describeRefund';
+import { describeRefund, describeRefundRefusal } from '../../text/describeRefund';
 import { Notice } from '../ui/Notice';
 import { DecisionDialog } from './DecisionDialog';
 
@@ -16,11 +16,11 @@ interface DisputeDecisionProps {
 }
 
 export function DisputeDecision({ caseId, transaction }: DisputeDecisionProps): ReactElement {
-  const refundBlock = describeRefundBlock(transaction);
+  const refusalMessage = describeRefundRefusal(transaction);
 
   return (
     <>
-      {refundBlock && <Notice tone="pending">{refundBlock}</Notice>}
+      {refusalMessage && <Notice tone="pending">{refusalMessage}</Notice>}
       <div className="grid grid-cols-2 gap-3">
         <DecisionDialog
           operation="refundDispute"
@@ -28,7 +28,7 @@ export function DisputeDecision({ caseId, transaction }: DisputeDecisionProps): 
             label: 'Refund',
             variant: 'primary',
             icon: Undo2,
-            isDisabled: refundBlock !== null,
+            isDisabled: refusalMessage !== null,
           }}
           title={`Refund ${formatNaira(transaction.totalKobo)}?`}
           description={`${describeRefund(transaction)} Any cashback is taken back. This cannot be undone.`}

@@ -38,8 +38,8 @@ export function OutcomeDecision({ caseId, step, transaction }: OutcomeDecisionPr
   // Neither the outcome nor the amount has a default, so neither is recorded by accident.
   const [outcome, setOutcome] = useState<OutcomeInput['outcome'] | null>(null);
   const amountField = useField(parseAmountField);
-  const hasToken = isPowerTokenStep(transaction, step);
-  const tokenField = useField((text) => parseTokenField(text, hasToken));
+  const isTokenRequired = isPowerTokenStep(transaction, step);
+  const tokenField = useField((text) => parseTokenField(text, isTokenRequired));
   const { reference } = step;
   const stepLabel = STEP_LABELS[step.name].toLowerCase();
 
@@ -84,7 +84,9 @@ export function OutcomeDecision({ caseId, step, transaction }: OutcomeDecisionPr
             field={amountField}
           />
         )}
-        {outcome === 'success' && hasToken && <TextField label="Power token" field={tokenField} />}
+        {outcome === 'success' && isTokenRequired && (
+          <TextField label="Power token" field={tokenField} />
+        )}
       </DecisionDialog>
     </>
   );

@@ -1,6 +1,6 @@
 import { formatNaira, type CaseSummary } from '@aljihu/contracts';
 import type { ReactElement } from 'react';
-import { Link } from 'react-router';
+import { Link, useLocation } from 'react-router';
 import { CASE_KIND_LABELS, CASE_STATUS_BADGES } from '../../text/caseLabels';
 import { formatAge, formatDateTime } from '../../text/formatTime';
 import { Badge } from '../ui/Badge';
@@ -12,6 +12,8 @@ interface CaseTableProps {
 }
 
 export function CaseTable({ caption, cases, loadedAt }: CaseTableProps): ReactElement {
+  const { pathname } = useLocation();
+
   return (
     <div className="overflow-x-auto rounded-2xl border border-slate-200 bg-white">
       <table className="w-full min-w-200 table-fixed text-left">
@@ -42,6 +44,7 @@ export function CaseTable({ caption, cases, loadedAt }: CaseTableProps): ReactEl
               <th scope="row">
                 <Link
                   to={`/cases/${id}`}
+                  state={pathname}
                   className="font-semibold whitespace-nowrap text-green-800 after:absolute after:inset-0 hover:underline"
                 >
                   {reference}

@@ -1,6 +1,14 @@
-import { Info, TriangleAlert } from 'lucide-react';
+import { CircleCheck, Info, TriangleAlert, type LucideIcon } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
 import { TONE_CLASSES, type Tone } from './tones';
+
+const TONE_ICONS: Record<Tone, LucideIcon> = {
+  success: CircleCheck,
+  pending: TriangleAlert,
+  error: TriangleAlert,
+  info: Info,
+  neutral: Info,
+};
 
 interface NoticeProps {
   tone: Tone;
@@ -8,7 +16,7 @@ interface NoticeProps {
 }
 
 export function Notice({ tone, children }: NoticeProps): ReactElement {
-  const Icon = tone === 'error' || tone === 'pending' ? TriangleAlert : Info;
+  const Icon = TONE_ICONS[tone];
   return (
     <div
       role={tone === 'error' ? 'alert' : 'status'}

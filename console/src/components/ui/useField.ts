@@ -10,11 +10,8 @@ interface Field<Value> {
   clearText: () => void;
 }
 
-export function useField<Value>(
-  parseText: (text: string) => FieldResult<Value>,
-  initialText = '',
-): Field<Value> {
-  const [text, setText] = useState(initialText);
+export function useField<Value>(parseText: (text: string) => FieldResult<Value>): Field<Value> {
+  const [text, setText] = useState('');
   const [isValidated, setIsValidated] = useState(false);
   const result = parseText(text);
 
