@@ -53,7 +53,7 @@ export interface TransactionDocument extends Transaction {
   /** The Lagos day whose limits the Transaction uses. */
   usageDay: string;
   isFromRestrictedDevice: boolean;
-  liveActivityToken: string | null;
+  liveActivity: { deviceId: string; token: string } | null;
   searchTokens: string[];
 }
 

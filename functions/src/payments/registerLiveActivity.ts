@@ -10,6 +10,6 @@ export async function registerLiveActivity(
 ): Promise<OperationOutput<'registerLiveActivity'>> {
   const reference = context.database.transactions.doc(transactionId);
   await loadOwnedDocument(reference, context.userId);
-  await reference.update({ liveActivityToken: activityToken });
+  await reference.update({ liveActivity: { deviceId: context.deviceId, token: activityToken } });
   return loadPaymentResult(context, transactionId);
 }

@@ -53,7 +53,7 @@ function buildDocument(
     partnerReferences: [],
     nextPollAt: null,
     usageDay: getLagosDay(now),
-    liveActivityToken: null,
+    liveActivity: null,
     searchTokens: [],
     idempotencyKey: null,
     quoteId: null,

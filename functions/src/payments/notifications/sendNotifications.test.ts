@@ -1,5 +1,5 @@
 import { formatPowerToken, MINUTE_MS } from '@aljihu/contracts';
-import { registerPushToken } from '@aljihu/dev/harness/builders/access';
+import { createRecoveredDevice, registerPushToken } from '@aljihu/dev/harness/builders/access';
 import {
   buyPower,
   reloadTransaction,
@@ -77,7 +77,17 @@ test('the result ends the Live Activity', async () => {
   ]);
 });
 
-test('"Still processing" is announced once, after the polling window', async () => {
+test('a revoked device receives no Live Activity update', async () => {
+  const { backend, sandbox, user, transfer, liveActivityUpdates } = await startLiveActivity();
+  await createRecoveredDevice(backend, user);
+
+  await sandbox.settleOperation(transfer.target);
+  await backend.deliverWebhooks();
+
+  expect(liveActivityUpdates).toEqual([]);
+});
+
+test('"Still processing" is sent once, after the polling window', async () => {
   const { backend, pushes, liveActivityUpdates } = await startLiveActivity();
   backend.clock.skipTime(10 * MINUTE_MS);
 

@@ -1,5 +1,6 @@
 import { FIRST_POLL_DELAY_MS, getMoneyLocation, getPaymentProgress } from '@aljihu/contracts';
 import { formatError } from '../../api/formatError';
+import { loadRequiredDocument } from '../../database/loadDocuments';
 import type { TransactionDocument } from '../../database/paymentCollections';
 import type { Dependencies } from '../../dependencies';
 import { translateMessage } from '../../i18n/translateMessage';
@@ -36,13 +37,20 @@ async function updateLiveActivity(
   { database, pushSender }: Dependencies,
   { before, transaction }: TransactionCommit,
 ): Promise<void> {
-  const { userId, status, version, liveActivityToken } = transaction;
-  if (liveActivityToken === null || before?.status !== 'pending' || version === before.version) {
+  const { userId, status, version, liveActivity } = transaction;
+  if (liveActivity === null || before?.status !== 'pending' || version === before.version) {
     return;
   }
-  const { language } = await loadUser(database, userId);
+  const [{ language }, device] = await Promise.all([
+    loadUser(database, userId),
+    loadRequiredDocument(database.devices.doc(liveActivity.deviceId)),
+  ]);
+  // An update can carry a power token, which a revoked device must not receive.
+  if (device.status !== 'trusted') {
+    return;
+  }
   const { title, body } = describePayment(language, transaction);
-  await pushSender.updateLiveActivity(liveActivityToken, {
+  await pushSender.updateLiveActivity(liveActivity.token, {
     title,
     subtitle: body,
     progress: getPaymentProgress(transaction),
