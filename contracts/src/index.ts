@@ -2,6 +2,7 @@
 export * from './access';
 export * from './activity';
 export * from './api/ApiError';
+export * from './api/deriveUuid';
 export * from './api/languages';
 export * from './api/maxAmount';
 export type * from './api/operations';

@@ -15,7 +15,7 @@ import {
 import type { Backend, Connection } from './Backend';
 
 /** One method per operation. It signs the operations that need a signature. */
-export type TestClient = {
+type TestClient = {
   [Name in OperationName]: (input: OperationInput<Name>) => Promise<OperationOutput<Name>>;
 };
 

@@ -5,7 +5,7 @@ import type { OperationFixture, OperationSetups } from './OperationFixture';
 import { supportSetups } from './supportSetups';
 import { walletSetups } from './walletSetups';
 
-export interface PreparedCall {
+interface PreparedCall {
   /** An input with which the operation succeeds. */
   input: object;
   /** Builds the request for any input, signed if the operation requires it. */

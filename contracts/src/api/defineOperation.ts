@@ -6,7 +6,7 @@ import type * as z from 'zod';
  * - `signed`: needs a device signature, and its requestId is accepted once.
  * - `signedIdempotent`: needs a device signature, and the handler gives a repeat no second effect.
  */
-export type OperationKind = 'read' | 'write' | 'signed' | 'signedIdempotent';
+type OperationKind = 'read' | 'write' | 'signed' | 'signedIdempotent';
 
 export interface OperationDefinition {
   kind: OperationKind;

@@ -100,6 +100,7 @@ export const paymentOperations = {
   }),
 
   createQuote: defineOperation({ kind: 'write', input: paymentRequestSchema, output: quoteSchema }),
+  /** The Transaction's id is deriveUuid of userId and idempotencyKey, which the app relies on. */
   confirmPayment: defineOperation({
     kind: 'signedIdempotent',
     input: paymentAttemptSchema,

@@ -18,7 +18,7 @@ export interface TestUser extends TestDevice {
   contactPhone: string;
 }
 
-export interface PendingTestDevice extends TestDevice {
+interface PendingTestDevice extends TestDevice {
   deviceId: string;
   requestCode: string;
 }

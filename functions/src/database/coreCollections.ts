@@ -12,7 +12,7 @@ interface UsedRequestIdDocument {
   usedAt: number;
 }
 
-export interface CoreCollections {
+interface CoreCollections {
   settings: Collection<SettingsDocument>;
   rateLimits: Collection<RateLimitDocument>;
   usedRequestIds: Collection<UsedRequestIdDocument>;

@@ -11,7 +11,7 @@ type LeafPath<Tree> = {
 
 /** The area's file name and the path inside it, such as `access.signInCodeSms`. */
 export type MessageKey = LeafPath<typeof en>;
-export type MessageParameters = Record<string, string | number>;
+type MessageParameters = Record<string, string | number>;
 
 const i18n = createInstance();
 void i18n.init({
