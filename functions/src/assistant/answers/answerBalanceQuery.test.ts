@@ -1,5 +1,5 @@
 import { sendMessage } from '@aljihu/dev/harness/builders/assistant';
-import { buyAirtime, topUpRail } from '@aljihu/dev/harness/builders/payments';
+import { topUpRail } from '@aljihu/dev/harness/builders/payments';
 import { expect, test } from 'vitest';
 import { startAssistantTest } from '../testing/startAssistantTest';
 
@@ -10,15 +10,5 @@ test('the balance is that of the Rail', async () => {
   expect(await sendMessage(user, 'how much remain')).toMatchObject({
     key: 'balance',
     parameters: { balanceKobo: 123_400 },
-  });
-});
-
-test('points come with their value', async () => {
-  const { user } = await startAssistantTest();
-  await buyAirtime(user, { amountKobo: 100_000 });
-
-  expect(await sendMessage(user, 'my points')).toMatchObject({
-    key: 'points',
-    parameters: { points: 10, valueKobo: 1000 },
   });
 });

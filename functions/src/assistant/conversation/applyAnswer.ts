@@ -74,6 +74,11 @@ function readTime(
   return key === 'askNowOrLater' && hasTag(message, 'now') ? { remindAt: null } : null;
 }
 
+/** The cut can divide an emoji, and Firestore refuses a string with a lone surrogate. */
+function truncateStart(text: string): string {
+  return text.slice(-MAX_MESSAGE_LENGTH).replace(/^\p{Surrogate}/u, '');
+}
+
 function readChanges(question: OpenQuestion, answer: AnalyzedMessage, now: number): Changes | null {
   const { request } = question;
   const { text, message, entities, intent } = answer;
@@ -81,7 +86,7 @@ function readChanges(question: OpenQuestion, answer: AnalyzedMessage, now: numbe
   const stated = type === null ? {} : getStatedFields(fillSlots(message, entities, type));
   const { amountKobo = null, dataMegabytes = null, providerSlug } = stated;
   // Plan and card names are matched against the request's text, so their answers extend it.
-  const extendedText = `${request.text}, ${text}`.slice(-MAX_MESSAGE_LENGTH);
+  const extendedText = truncateStart(`${request.text}, ${text}`);
 
   switch (QUESTION_FIELDS[question.key]) {
     case 'type':

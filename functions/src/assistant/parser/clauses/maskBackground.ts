@@ -28,8 +28,19 @@ const REMARK_TAGS: Tag[] = [
   'remainder',
   'enough',
   'possession',
-  'yesterday',
 ];
+
+/** False for "please transfer it", which can be the end of a complaint about a pending transfer. */
+function isSpecificRequest(message: Message, clause: Span): boolean {
+  return (
+    hasTagWithin(message, clause, ...PRODUCT_NOUNS, 'bill', 'pay', 'payBill', 'buy') ||
+    listIndexes(clause).some(
+      (index) =>
+        isNumberAt(message, index) ||
+        (isNameWordAt(message, index) && hasTagAt(message, index - 1, 'to', 'send')),
+    )
+  );
+}
 
 function isStatement(message: Message, clause: Span): boolean {
   return (
@@ -83,7 +94,7 @@ function maskPhrases(message: Message, indexes: number[], tags: Tag[]): Message 
  * not a query. Questions, prohibitions, conditions and payment details keep their tags.
  */
 export function maskBackground(message: Message, clauses: Span[], requestClauses: Span[]): Message {
-  const [request] = requestClauses;
+  const request = requestClauses.find((clause) => isSpecificRequest(message, clause));
   if (request === undefined) {
     return message;
   }

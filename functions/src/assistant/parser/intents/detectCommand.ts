@@ -14,7 +14,7 @@ import { isQuestion } from './detectNonRequest';
 export function requestsReminder(message: Message, { schedule }: Entities): boolean {
   // "Remind me how much I spent" is a question.
   const asksToRecall =
-    hasSequence(message, ['remind'], ['howMuch', 'balance'], 2) ||
+    hasSequence(message, ['remind'], ['howMuch', 'balance', 'history', 'remainder'], 2) ||
     hasSequence(message, ['remind'], ['spending', 'pastPayment'], 4);
   const asksToRemove = hasSequence(message, ['unsupported'], ['remind'], 3);
   return hasTag(message, 'remind') && !asksToRemove && (schedule.isRecurring || !asksToRecall);

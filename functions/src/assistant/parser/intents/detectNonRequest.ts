@@ -21,7 +21,6 @@ const OUT_OF_SCOPE_TAGS: Tag[] = [
   'pastQuestion',
   'pastPayment',
   'addressee',
-  'yesterday',
 ];
 
 /** Tells whether a message is a bank alert, a receipt or a scam that the user has pasted. */

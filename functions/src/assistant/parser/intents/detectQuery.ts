@@ -69,6 +69,7 @@ export function asksAboutTransactions(message: Message, entities: Entities): boo
     return true;
   }
   return (
+    (!hasTag(message, 'remainder') || hasTag(message, 'pastQuestion')) &&
     (!hasTag(message, 'offTopic') || hasTag(message, 'howMuch')) &&
     (asksAboutPastPayment(message, entities) || asksForToken(message, entities))
   );
@@ -110,15 +111,22 @@ function asksAboutFunds(message: Message): boolean {
     : !hasOtherTopic(message) && isAsking(message) && (hasMoney || hasTag(message, 'howMuch'));
 }
 
-export function asksAboutBalance(message: Message, { hasAmount }: Entities): boolean {
-  const isPaymentCommand =
-    hasTag(message, ...PAYMENT_VERBS) &&
-    !isAsking(message) &&
-    (hasAmount || !hasTag(message, 'enough', 'toSender'));
+/** True for "pay dstv from my balance" and "can you send what is left to Ada?". */
+function paysFromBalance(message: Message, { hasAmount }: Entities): boolean {
+  if (isAsking(message)) {
+    return (
+      hasSequence(message, ['transfer', 'send', 'pay', 'payBill'], ['balance', 'remainder'], 5) &&
+      !hasTag(message, 'howMuch', 'show', 'enough', 'hypothetical', 'toSender')
+    );
+  }
+  return hasTag(message, ...PAYMENT_VERBS) && (hasAmount || !hasTag(message, 'enough', 'toSender'));
+}
+
+export function asksAboutBalance(message: Message, entities: Entities): boolean {
   const asksAboutPhoneBalance =
     hasSequence(message, ['data', 'airtime'], ['balance', 'remainder'], 1) ||
     hasSequence(message, ['howMuch'], ['data', 'airtime'], 1);
-  if (isPaymentCommand || asksAboutPhoneBalance) {
+  if (paysFromBalance(message, entities) || asksAboutPhoneBalance) {
     return false;
   }
   if (hasTag(message, 'balance')) {
