@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 import { AccessEffects } from '../components/access/AccessEffects';
 import { AssistantEffects } from '../components/assistant/AssistantEffects';
-import { PaymentEffects } from '../components/payments/PaymentEffects';
+import { LiveStatusUpdater } from '../components/payments/LiveStatusUpdater';
 import { useRefreshDisputesOnPush } from '../queries/disputes';
+import { useLiveActivityRegistration, useLiveStatusIds } from '../queries/liveStatuses';
 import { useRefreshTransactionsOnPush } from '../queries/transactions';
 
 /** The work of a signed-in session that belongs to no screen. */
 export function SignedInEffects(): ReactNode {
+  const liveStatusIds = useLiveStatusIds();
+  useLiveActivityRegistration();
   useRefreshTransactionsOnPush();
   useRefreshDisputesOnPush();
 
@@ -14,7 +17,9 @@ export function SignedInEffects(): ReactNode {
     <>
       <AccessEffects />
       <AssistantEffects />
-      <PaymentEffects />
+      {liveStatusIds.map((transactionId) => (
+        <LiveStatusUpdater key={transactionId} transactionId={transactionId} />
+      ))}
     </>
   );
 }

@@ -12,37 +12,29 @@ import { usePlatform } from '../platform/usePlatform';
 import { useApi } from '../services/useApi';
 import { findCachedTransaction, storeTransaction } from './transactionCache';
 
-/** A payment whose Lock Screen status has not ended. The list is persisted, as the status is. */
-export interface LiveStatus {
-  transactionId: string;
-  /** True when the first answer was already final, so no pending state will start the status. */
-  isFinalAtStart: boolean;
-}
-
+/** The ids of the Transactions whose Lock Screen status has not ended. The list is persisted. */
 const LIVE_STATUSES_QUERY_KEY = ['liveStatuses'];
+/** A bill's token can arrive before the server has created its Transaction. */
 const TOKEN_REGISTRATION_RETRY_COUNT = 3;
 
 /** Every bill gets a Lock Screen status. Any other payment gets one only while it is pending. */
 export function addLiveStatus(queryClient: QueryClient, { id, type, status }: Transaction): void {
   if (status === 'pending' || isBillKind(type)) {
-    queryClient.setQueryData<LiveStatus[]>(LIVE_STATUSES_QUERY_KEY, (statuses = []) => [
-      ...statuses.filter(({ transactionId }) => transactionId !== id),
-      { transactionId: id, isFinalAtStart: status !== 'pending' },
+    queryClient.setQueryData<string[]>(LIVE_STATUSES_QUERY_KEY, (ids = []) => [
+      ...new Set([...ids, id]),
     ]);
   }
 }
 
-export function useLiveStatuses(): LiveStatus[] {
-  return (
-    useQuery<LiveStatus[]>({ queryKey: LIVE_STATUSES_QUERY_KEY, queryFn: skipToken }).data ?? []
-  );
+export function useLiveStatusIds(): string[] {
+  return useQuery<string[]>({ queryKey: LIVE_STATUSES_QUERY_KEY, queryFn: skipToken }).data ?? [];
 }
 
 export function useRemoveLiveStatus(): (transactionId: string) => void {
   const queryClient = useQueryClient();
   return (transactionId) => {
-    queryClient.setQueryData<LiveStatus[]>(LIVE_STATUSES_QUERY_KEY, (statuses) =>
-      statuses?.filter((status) => status.transactionId !== transactionId),
+    queryClient.setQueryData<string[]>(LIVE_STATUSES_QUERY_KEY, (ids) =>
+      ids?.filter((id) => id !== transactionId),
     );
   };
 }
@@ -62,7 +54,8 @@ export function useLiveActivityRegistration(): void {
   useEffect(
     () =>
       liveActivity.subscribeToToken((activityToken) => {
-        if (findCachedTransaction(queryClient, activityToken.transactionId)?.status === 'pending') {
+        const transaction = findCachedTransaction(queryClient, activityToken.transactionId);
+        if (!transaction || transaction.status === 'pending') {
           registerToken(activityToken);
         }
       }),

@@ -17,6 +17,7 @@ import {
 } from '../services/paymentAttemptStorage';
 import { sendPaymentAttempt } from '../services/sendPaymentAttempt';
 import { useApi } from '../services/useApi';
+import { useAttemptStatus } from './attemptStatus';
 import { addLiveStatus } from './liveStatuses';
 import { storeTransaction } from './transactionCache';
 
@@ -38,10 +39,15 @@ export function useConfirmPayment(): UseMutationResult<PaymentResult | null, Err
   const api = useApi();
   const platform = usePlatform();
   const queryClient = useQueryClient();
+  const { showAsSent, endAsNotPaid } = useAttemptStatus();
   const mutation = useMutation({
     mutationKey: CONFIRMATION_MUTATION_KEY,
     mutationFn: ({ attempt, promptMessage }: Confirmation) =>
-      sendPaymentAttempt({ api, platform }, attempt, promptMessage),
+      sendPaymentAttempt({ api, platform }, attempt, {
+        promptMessage,
+        onSend: () => showAsSent(attempt),
+      }),
+    onError: (_error, { attempt }) => endAsNotPaid(attempt),
     onSuccess(result, { attempt }) {
       if (result) {
         storeNewPayment(queryClient, result);
@@ -84,6 +90,7 @@ export function useAttemptOutcome(attempt: PaymentAttempt): UseQueryResult<Payme
   const api = useApi();
   const queryClient = useQueryClient();
   const { cacheStorage, crashReporter } = usePlatform();
+  const { endAsNotPaid } = useAttemptStatus();
   const { quoteId, idempotencyKey } = attempt;
   return useQuery({
     queryKey: ['attemptOutcome', idempotencyKey],
@@ -91,6 +98,8 @@ export function useAttemptOutcome(attempt: PaymentAttempt): UseQueryResult<Payme
       const { result } = await api.callWallet('resolvePaymentAttempt', { quoteId, idempotencyKey });
       if (result) {
         storeNewPayment(queryClient, result);
+      } else {
+        endAsNotPaid(attempt);
       }
       await deletePaymentAttempt(cacheStorage, attempt).catch(crashReporter.captureError);
       return result;

@@ -19,7 +19,8 @@ function createSender(respond: () => unknown = () => RESULT) {
   platform.firebase.interceptCalls('confirmPayment', respond);
   return {
     platform,
-    sendAttempt: () => sendPaymentAttempt(createRuntime(platform), ATTEMPT, 'Pay'),
+    sendAttempt: () =>
+      sendPaymentAttempt(createRuntime(platform), ATTEMPT, { promptMessage: 'Pay' }),
     listStoredAttempts: () => loadPaymentAttempts(platform.cacheStorage),
   };
 }

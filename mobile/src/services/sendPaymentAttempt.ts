@@ -12,6 +12,12 @@ interface AttemptDependencies {
   platform: Pick<Platform, 'cacheStorage' | 'crashReporter'>;
 }
 
+interface SendOptions {
+  promptMessage: string;
+  /** Runs after the prompt succeeds, as the request is sent. */
+  onSend?: () => void;
+}
+
 /** With each of these codes, a Transaction can exist for the attempt's quote. */
 const INCONCLUSIVE_ERROR_CODES: ErrorCode[] = [
   'internal',
@@ -32,7 +38,7 @@ function isDefiniteRefusal(error: unknown): boolean {
 export async function sendPaymentAttempt(
   { api, platform: { cacheStorage, crashReporter } }: AttemptDependencies,
   attempt: PaymentAttempt,
-  promptMessage: string,
+  { promptMessage, onSend }: SendOptions,
 ): Promise<PaymentResult | null> {
   const { quoteId, idempotencyKey } = attempt;
   let isSent = false;
@@ -40,6 +46,7 @@ export async function sendPaymentAttempt(
   async function beforeSend(): Promise<void> {
     await savePaymentAttempt(cacheStorage, attempt);
     isSent = true;
+    onSend?.();
   }
 
   // A storage error must not hide the outcome. The next start looks a leftover attempt up again.
