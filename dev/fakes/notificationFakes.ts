@@ -32,14 +32,18 @@ export function createFakeNotifications(operatingSystem: OperatingSystem): FakeN
   const receivedEmitter = createEmitter<AppNotification>();
   const tappedEmitter = createEmitter<AppNotification>();
   const pushTokenEmitter = createEmitter<PushToken>();
+  const provider = operatingSystem === 'ios' ? 'apns' : 'fcm';
   const notifications: FakeNotifications = {
     ...createFakePermission(),
-    pushToken: { provider: operatingSystem === 'ios' ? 'apns' : 'fcm', value: createToken() },
+    pushToken: { provider, value: createToken() },
     schedule: [],
     launchNotification: null,
     registerChannels: async () => {},
     getPushToken: async () => notifications.pushToken,
     subscribeToPushToken: pushTokenEmitter.subscribe,
+    async deletePushToken() {
+      notifications.pushToken &&= { provider, value: createToken() };
+    },
     async replaceSchedule(schedule) {
       notifications.schedule = schedule;
     },

@@ -15,7 +15,7 @@ jest.mock(
 // The library's BottomSheetModal mock renders its children even when the sheet is closed.
 jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-  BottomSheetModal: jest.requireActual('./FakeBottomSheetModal').FakeBottomSheetModal,
+  ...jest.requireActual('./fakeBottomSheet'),
 }));
 
 // FlashList renders rows only after it has measured its viewport.

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -10,6 +9,8 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
 import { useTheme } from '../components/ui';
 import type { Theme } from '../constants/theme';
+import { SheetProvider } from '../runtime/SheetProvider';
+import { useDeletePushTokenWhenSignedOut } from '../runtime/useDeletePushTokenWhenSignedOut';
 import { useNotificationChannels } from '../runtime/useNotificationChannels';
 import { useSession } from '../store/sessionStore';
 import type { StackParams } from './routes';
@@ -41,16 +42,17 @@ export function RootNavigator(): ReactNode {
   const navigationRef = useNavigationContainerRef<StackParams>();
   const openPendingLink = useDeepLinks(navigationRef);
   useNotificationChannels();
+  useDeletePushTokenWhenSignedOut();
 
   // The key discards every screen and its state when the phase changes.
   return (
     <QueryClientProvider key={phase} client={queryClient}>
       <StatusBar style={theme.colorScheme === 'dark' ? 'light' : 'dark'} />
       <NavigationContainer ref={navigationRef} theme={navigationTheme} onReady={openPendingLink}>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <StackNavigator phase={phase} />
           {phase === 'signedIn' && <SignedInEffects />}
-        </BottomSheetModalProvider>
+        </SheetProvider>
       </NavigationContainer>
     </QueryClientProvider>
   );

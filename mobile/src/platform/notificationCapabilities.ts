@@ -37,6 +37,8 @@ export interface Notifications {
   /** Resolves with null when the push service is unavailable, as without Google Play services. */
   getPushToken: () => Promise<PushToken | null>;
   subscribeToPushToken: (listener: (pushToken: PushToken) => void) => Unsubscribe;
+  /** Invalidates the token, so that no push reaches this phone. Offline, Android cannot. */
+  deletePushToken: () => Promise<void>;
   /** Cancels every scheduled notification, then schedules these. iOS keeps at most 64. */
   replaceSchedule: (notifications: ScheduledNotification[]) => Promise<void>;
   /** Removes delivered notifications from the notification centre. */

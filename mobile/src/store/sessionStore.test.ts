@@ -1,5 +1,4 @@
 import { createFakePlatform } from '@aljihu/dev/fakes/createFakePlatform';
-import { ConnectionError } from '../platform/ConnectionError';
 import { createRuntime } from '../runtime/createRuntime';
 import { DEVICE_KEY_STORAGE_KEY } from '../services/deviceKey';
 
@@ -52,13 +51,21 @@ test('crash reports carry the user id only during the session', async () => {
   expect(platform.crashReporter.userId).toBeNull();
 });
 
-test('the session continues if the server cannot remove the push token', async () => {
+test('sign-out tells the server', async () => {
   const { platform, getSession } = await createSignedInSession();
-  platform.firebase.dropRequests('signOut');
 
-  await expect(getSession().signOut()).rejects.toThrow(ConnectionError);
+  await getSession().signOut();
 
-  expect(getSession().userId).toBe('user-1');
+  expect(platform.firebase.countCalls('signOut')).toBe(1);
+});
+
+test('sign-out ends the session offline', async () => {
+  const { platform, getSession } = await createSignedInSession();
+  platform.network.setOnline(false);
+
+  await getSession().signOut();
+
+  expect(getSession().userId).toBeNull();
 });
 
 test('a failed cleanup step is reported, and the session still ends', async () => {

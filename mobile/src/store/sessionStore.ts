@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@aljihu/contracts';
 import type { QueryClient } from '@tanstack/react-query';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import type { Platform } from '../platform/Platform';
@@ -21,7 +22,7 @@ interface Session {
   restoreSession: () => Promise<void>;
   startSession: (customToken: string, options: { isFirstRun: boolean }) => Promise<void>;
   completeFirstRun: () => void;
-  /** Rejects, and stays signed in, if the server could not remove this device's push token. */
+  /** Ends the session also when the server cannot be told, as when offline. */
   signOut: () => Promise<void>;
   endSession: (reason: SessionEndReason) => Promise<void>;
 }
@@ -34,6 +35,8 @@ interface SessionDependencies {
   deviceKey: DeviceKey;
   persistedCache: PersistedCache;
 }
+
+const SIGN_OUT_TIMEOUT_MS = 5 * SECOND_MS;
 
 export function createSessionStore({
   platform: { crashReporter, firebase, notifications },
@@ -67,7 +70,8 @@ export function createSessionStore({
       completeFirstRun: () => set({ isFirstRun: false }),
 
       async signOut() {
-        await api.callWallet('signOut', {});
+        // After a failure, useDeletePushTokenWhenSignedOut stops the pushes.
+        await api.callWallet('signOut', {}, { timeoutMs: SIGN_OUT_TIMEOUT_MS }).catch(() => null);
         await get().endSession('signed_out');
       },
 

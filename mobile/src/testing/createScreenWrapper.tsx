@@ -4,6 +4,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { createRuntime } from '../runtime/createRuntime';
 import { RuntimeProvider } from '../runtime/RuntimeProvider';
+import { SheetProvider } from '../runtime/SheetProvider';
 
 /** Returns a Testing Library wrapper with the providers that a screen needs, and no server. */
 export function createScreenWrapper() {
@@ -15,7 +16,9 @@ export function createScreenWrapper() {
     return (
       <RuntimeProvider runtime={runtime}>
         <QueryClientProvider client={queryClient}>
-          <NavigationContainer>{children}</NavigationContainer>
+          <NavigationContainer>
+            <SheetProvider>{children}</SheetProvider>
+          </NavigationContainer>
         </QueryClientProvider>
       </RuntimeProvider>
     );

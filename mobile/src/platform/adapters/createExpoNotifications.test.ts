@@ -20,6 +20,7 @@ jest.mock('expo-notifications', () => ({
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
 }));
 
 const library = jest.mocked(ExpoNotifications);
@@ -153,4 +154,10 @@ test('Android channels get their translated names', async () => {
     'payment-status': 'Matsayi',
     reminders: 'Tunatarwa',
   });
+});
+
+test('deleting the push token resolves when the push service is unavailable', async () => {
+  library.unregisterForNotificationsAsync.mockRejectedValue(new Error('SERVICE_NOT_AVAILABLE'));
+
+  await expect(createExpoNotifications().deletePushToken()).resolves.toBeUndefined();
 });

@@ -33,6 +33,8 @@ export function createExpoNotifications(): Notifications {
       createUnsubscribe(
         ExpoNotifications.addPushTokenListener((token) => listener(convertPushToken(token))),
       ),
+    // It rejects when the push service is unavailable, as getDevicePushTokenAsync does.
+    deletePushToken: () => ExpoNotifications.unregisterForNotificationsAsync().catch(() => {}),
     replaceSchedule,
     dismissAll: ExpoNotifications.dismissAllNotificationsAsync,
     subscribeToReceived: (listener) =>

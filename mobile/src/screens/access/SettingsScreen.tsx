@@ -77,7 +77,6 @@ export function SettingsScreen(): ReactNode {
         label={t('access.signOut.label')}
         variant="danger"
         icon="log-out-outline"
-        requiresNetwork
         onPress={() => setOpenSheet('signOut')}
       />
       <Text variant="caption" color="textSecondary" align="center">
