@@ -1,6 +1,7 @@
 import {
   FIRST_POLL_DELAY_MS,
   MAX_WAIT_TIMEOUT_MS,
+  MINUTE_MS,
   POLL_INTERVAL_MS,
   SECOND_MS,
   type Transaction,
@@ -63,13 +64,18 @@ test('a failed long poll starts the interval early', async () => {
   expect(firebase.countCalls('getTransaction')).toBe(1);
 });
 
-test.each([{ status: 'success' as const }, { isDelayed: true }])(
-  'a Transaction with %j is not polled',
-  async (fields) => {
-    const firebase = followTransaction(fields);
+test('a delayed Transaction is polled once a minute', async () => {
+  const firebase = followTransaction({ isDelayed: true });
 
-    await advanceTime(2 * FIRST_POLL_DELAY_MS);
+  await advanceTime(2 * MINUTE_MS);
 
-    expect(firebase.calls).toEqual([]);
-  },
-);
+  expect(firebase.calls.map(({ operation }) => operation)).toEqual(Array(2).fill('getTransaction'));
+});
+
+test('a final Transaction is not polled', async () => {
+  const firebase = followTransaction({ status: 'success' });
+
+  await advanceTime(2 * MINUTE_MS);
+
+  expect(firebase.calls).toEqual([]);
+});

@@ -48,7 +48,5 @@ export function useLiveTransaction(transactionId: string): UseQueryResult<Transa
     gcTime: 0,
     retry: false,
   });
-  // A delayed payment can take hours, so its result arrives by push instead of costing mobile data.
-  const isDelayed = findCachedTransaction(queryClient, transactionId)?.isDelayed ?? false;
-  return useTransaction(transactionId, { isPollingPaused: longPoll.isFetching || isDelayed });
+  return useTransaction(transactionId, { isPollingPaused: longPoll.isFetching });
 }

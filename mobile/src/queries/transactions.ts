@@ -1,4 +1,9 @@
-import { POLL_INTERVAL_MS, type PaymentResult, type Transaction } from '@aljihu/contracts';
+import {
+  MINUTE_MS,
+  POLL_INTERVAL_MS,
+  type PaymentResult,
+  type Transaction,
+} from '@aljihu/contracts';
 import {
   useMutation,
   useQuery,
@@ -21,6 +26,16 @@ import {
 } from './transactionCache';
 
 type TransactionMutation<Variables = void> = UseMutationResult<PaymentResult, Error, Variables>;
+
+/** A delayed payment can take hours, and its result arrives by push unless pushes are turned off. */
+const DELAYED_POLL_INTERVAL_MS = MINUTE_MS;
+
+function getPollIntervalMs({ status, isDelayed, isTokenPending }: Transaction): number | false {
+  if (status !== 'pending' && !isTokenPending) {
+    return false;
+  }
+  return isDelayed ? DELAYED_POLL_INTERVAL_MS : POLL_INTERVAL_MS;
+}
 
 export function useStorePaymentResult(): (update: TransactionUpdate) => Transaction {
   const queryClient = useQueryClient();
@@ -47,10 +62,7 @@ export function useTransaction(
         ? cachedTransaction
         : transaction;
     },
-    refetchInterval: ({ state: { data } }) =>
-      !isPollingPaused && (data?.status === 'pending' || data?.isTokenPending)
-        ? POLL_INTERVAL_MS
-        : false,
+    refetchInterval: ({ state: { data } }) => !isPollingPaused && data && getPollIntervalMs(data),
   });
 }
 
