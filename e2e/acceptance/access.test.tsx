@@ -4,6 +4,7 @@ import { RECOVERY_METHOD_STORAGE_KEY } from '@aljihu/mobile/src/services/accessS
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { signInWithPhone } from '../support/accessSteps';
 import { backend } from '../support/backend';
+import { pressControl } from '../support/controlSteps';
 import { renderApp, renderSignedInApp, type RenderedApp } from '../support/renderApp';
 
 /** The app stores the recovery method when the call that registers its push token returns. */
@@ -24,8 +25,8 @@ test('acceptance 1: a new user signs in, picks Yoruba and sees an empty wallet',
   await renderApp();
 
   await signInWithPhone(createPhoneNumber());
-  fireEvent.press(await screen.findByLabelText('Yorùbá'));
-  fireEvent.press(await screen.findByLabelText('Tẹ̀síwájú'));
+  await pressControl('Yorùbá');
+  await pressControl('Tẹ̀síwájú');
 
   expect(await screen.findByText('₦0.00')).toBeOnTheScreen();
   expect(screen.getByText('Owó inú Rail')).toBeOnTheScreen();

@@ -5,6 +5,7 @@ import { createUserWithCard } from '@aljihu/dev/harness/builders/cards';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openChat, openHub, sendChatMessage } from '../support/assistantSteps';
 import { backend } from '../support/backend';
+import { pressControl } from '../support/controlSteps';
 import { renderSignedInApp } from '../support/renderApp';
 
 async function requestAirtimeDraft() {
@@ -56,7 +57,7 @@ test('acceptance 8: a forgotten memory disappears and does not return after a re
   const { restartApp } = await renderSignedInApp(user);
   await openHub();
 
-  fireEvent.press(await screen.findByLabelText('Forget Mum'));
+  await pressControl('Forget Mum');
 
   expect(await screen.findByText('No saved numbers yet')).toBeOnTheScreen();
   await restartApp();

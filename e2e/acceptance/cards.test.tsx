@@ -4,7 +4,7 @@ import { createAccountNumber, getHolderName } from '@aljihu/dev/sandbox/testData
 import { fireEvent, screen } from '@testing-library/react-native';
 import { backend } from '../support/backend';
 import { confirmFeeSheet, openFeeSheet } from '../support/cardSteps';
-import { fillField, pressControl } from '../support/paymentSteps';
+import { fillField, pressControl } from '../support/controlSteps';
 import { renderSignedInApp } from '../support/renderApp';
 
 test('acceptance 2: the ₦100 card fee is shown before confirming, and listed in Activity', async () => {

@@ -1,8 +1,8 @@
 import { createUserWithCard } from '@aljihu/dev/harness/builders/cards';
 import { sendTransfer } from '@aljihu/dev/harness/builders/payments';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { backend } from '../support/backend';
-import { pressControl } from '../support/paymentSteps';
+import { fillField, pressControl } from '../support/controlSteps';
 import { renderSignedInApp } from '../support/renderApp';
 
 async function openHomeAfterTransfer() {
@@ -32,7 +32,7 @@ test("acceptance 11: Review's confirm control is disabled while offline", async 
   const { platform, transfer } = await openHomeAfterTransfer();
   await pressControl('Send');
   await pressControl(new RegExp(`${transfer.targetName}.*GTBank`));
-  fireEvent.changeText(await screen.findByLabelText('Amount'), '500');
+  await fillField('Amount', '500');
   await pressControl('Continue');
   await waitFor(() => expect(screen.getByLabelText('Pay ₦500.00')).toBeEnabled());
 

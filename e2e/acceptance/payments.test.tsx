@@ -7,11 +7,10 @@ import {
 } from '@aljihu/dev/sandbox/testData';
 import { screen, waitFor } from '@testing-library/react-native';
 import { backend } from '../support/backend';
+import { fillField, pressControl } from '../support/controlSteps';
 import {
   enterRecipient,
-  fillField,
   fillPowerForm,
-  pressControl,
   renderAppWithCard,
   reviewAndConfirm,
 } from '../support/paymentSteps';

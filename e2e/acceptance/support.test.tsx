@@ -5,7 +5,7 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { backend } from '../support/backend';
 import { openCardDetail } from '../support/cardSteps';
-import { pressControl } from '../support/paymentSteps';
+import { pressControl } from '../support/controlSteps';
 import { renderSignedInApp } from '../support/renderApp';
 
 test('acceptance 9: a dispute from a receipt freezes the card and blocks Unfreeze', async () => {

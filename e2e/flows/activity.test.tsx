@@ -17,8 +17,8 @@ import {
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { openActivity } from '../support/activitySteps';
 import { backend } from '../support/backend';
+import { fillField, pressControl } from '../support/controlSteps';
 import { createEmulatorPlatform } from '../support/createEmulatorPlatform';
-import { pressControl } from '../support/paymentSteps';
 import { renderSignedInApp } from '../support/renderApp';
 
 describe('Activity', () => {
@@ -102,10 +102,7 @@ describe('Activity', () => {
   test('offers to show everything when a date range has no payment', async () => {
     await pressControl('Date');
     await pressControl('To, Choose');
-    fireEvent.changeText(
-      await screen.findByLabelText('Date picker'),
-      getLagosDay(Date.now() - 2 * DAY_MS),
-    );
+    await fillField('Date picker', getLagosDay(Date.now() - 2 * DAY_MS));
     await pressControl('Done');
 
     await pressControl('Show everything');

@@ -6,13 +6,8 @@ import {
 import { createCardNumber, type CardOutcome } from '@aljihu/dev/sandbox/testData';
 import { screen, waitFor } from '@testing-library/react-native';
 import { backend } from '../support/backend';
-import {
-  confirmFeeSheet,
-  getCardTileLabel,
-  openFeeSheet,
-  pressSheetButton,
-} from '../support/cardSteps';
-import { fillField, pressControl } from '../support/paymentSteps';
+import { confirmFeeSheet, getCardTileLabel, openFeeSheet } from '../support/cardSteps';
+import { fillField, pressControl, pressSheetButton } from '../support/controlSteps';
 import { renderSignedInApp } from '../support/renderApp';
 
 async function renderFeeSheet(outcome?: CardOutcome, userOptions?: UserOptions) {

@@ -6,6 +6,7 @@ import { ha } from '@aljihu/mobile/src/i18n/locales/ha';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openHub, sendChatMessage } from '../support/assistantSteps';
 import { backend } from '../support/backend';
+import { pressControl } from '../support/controlSteps';
 import { createEmulatorPlatform } from '../support/createEmulatorPlatform';
 import { renderSignedInApp } from '../support/renderApp';
 
@@ -23,7 +24,7 @@ test('a tapped choice and a typed answer continue the draft', async () => {
   await renderSignedInApp(await createUser(backend));
   await sendChatMessage('I need airtime');
 
-  fireEvent.press(await screen.findByLabelText('My line'));
+  await pressControl('My line');
   await screen.findByText(/^How much/);
   await sendChatMessage('3h');
 
@@ -35,7 +36,7 @@ test('Confirm on a freeze draft freezes the card', async () => {
   await renderSignedInApp(user);
   await sendChatMessage('I lost my card');
 
-  fireEvent.press(await screen.findByLabelText('Confirm'));
+  await pressControl('Confirm');
 
   await screen.findByText('Completed');
   expect(await user.client.listCards({})).toMatchObject({ cards: [{ frozen: true }] });
@@ -67,9 +68,9 @@ test('a message that failed to send can be retried', async () => {
 
 test("an example chip is answered in the user's language", async () => {
   await renderSignedInApp(await createUser(backend, { language: 'ha' }));
-  fireEvent.press(await screen.findByLabelText(ha.common.tabs.Assistant));
+  await pressControl(ha.common.tabs.Assistant);
 
-  fireEvent.press(await screen.findByLabelText(ha.assistant.examples.spending));
+  await pressControl(ha.assistant.examples.spending);
 
   expect(await screen.findByText('Wannan watan: ka kashe ₦0.00 gaba ɗaya.')).toBeOnTheScreen();
 });
@@ -85,7 +86,7 @@ test("a draft expires by the server's clock, whatever the phone's shows", async 
   await renderSignedInApp(user, platform);
 
   await openHub();
-  fireEvent.press(await screen.findByLabelText('Needs you'));
+  await pressControl('Needs you');
 
   expect(await screen.findByText('Expired')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Confirm')).toBeNull();
@@ -95,7 +96,7 @@ test('a new reminder is scheduled once notifications are allowed', async () => {
   const { platform } = await renderSignedInApp(await createUser(backend));
   await sendChatMessage('remind me to buy data every day');
 
-  fireEvent.press(await screen.findByLabelText('Allow notifications'));
+  await pressControl('Allow notifications');
 
   await waitFor(() =>
     expect(platform.notifications.schedule).toMatchObject([{ trigger: { type: 'daily' } }]),

@@ -8,11 +8,10 @@ import {
 } from '@aljihu/dev/sandbox/testData';
 import { screen, waitFor } from '@testing-library/react-native';
 import { backend } from '../support/backend';
+import { fillField, pressControl } from '../support/controlSteps';
 import {
-  fillField,
   fillPowerForm,
   PAY_BUTTON,
-  pressControl,
   renderAppWithCard,
   reviewAndConfirm,
 } from '../support/paymentSteps';
@@ -119,31 +118,34 @@ test('a postpaid meter never shows "Token pending"', async () => {
   expect(screen.queryByText('Token pending')).toBeNull();
 });
 
-describe('a repeat chip', () => {
-  async function renderRepeatReview() {
-    const user = await createUserWithCard(backend);
-    await buyAirtime(user);
-    const app = await renderSignedInApp(user);
-    await pressControl(/^Buy again: Airtime/);
-    return app;
-  }
+async function renderRepeatReview() {
+  const user = await createUserWithCard(backend);
+  await buyAirtime(user);
+  const app = await renderSignedInApp(user);
+  await pressControl(/^Buy again: Airtime/);
+  return app;
+}
 
-  test('it opens Review with the duplicate warning', async () => {
-    await renderRepeatReview();
+test('a repeat chip opens Review with the duplicate warning', async () => {
+  await renderRepeatReview();
 
-    expect(await screen.findByText(/^You already paid ₦500.00/)).toBeVisible();
-  });
+  expect(await screen.findByText(/^You already paid ₦500.00/)).toBeVisible();
+});
 
-  test('a purchase that succeeds at once leaves its result on the Lock Screen', async () => {
-    const { platform } = await renderRepeatReview();
+test("a bill's Lock Screen status starts before the server answers, and ends with its result", async () => {
+  const { platform } = await renderRepeatReview();
+  const { events } = platform.liveActivity;
+  const resumeRequest = platform.firebase.delayRequests('confirmPayment');
 
-    await pressControl(PAY_BUTTON);
+  await pressControl(PAY_BUTTON);
+  await waitFor(() => expect(events).toMatchObject([{ type: 'start', title: 'Airtime: Pending' }]));
+  resumeRequest();
 
-    await waitFor(() =>
-      expect(platform.liveActivity.events).toMatchObject([
-        { type: 'start' },
-        { type: 'end', title: 'Airtime: Successful' },
-      ]),
-    );
-  });
+  await waitFor(() =>
+    expect(events.at(-1)).toMatchObject({
+      type: 'end',
+      title: 'Airtime: Successful',
+      transactionId: events[0].transactionId,
+    }),
+  );
 });

@@ -6,8 +6,8 @@ import {
 import { sendTransfer } from '@aljihu/dev/harness/builders/payments';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { backend } from '../support/backend';
-import { openCardDetail, pressSheetButton } from '../support/cardSteps';
-import { fillField, pressControl } from '../support/paymentSteps';
+import { openCardDetail } from '../support/cardSteps';
+import { fillField, pressControl, pressSheetButton } from '../support/controlSteps';
 import { renderSignedInApp } from '../support/renderApp';
 
 async function renderCardDetail(prepareUser?: (user: TestUserWithCard) => Promise<unknown>) {

@@ -3,17 +3,12 @@ import { createUserWithCard } from '@aljihu/dev/harness/builders/cards';
 import { makePayment } from '@aljihu/dev/harness/builders/payments';
 import { en } from '@aljihu/mobile/src/i18n/locales/en';
 import { screen } from '@testing-library/react-native';
-import { signInWithPhone } from '../support/accessSteps';
+import { saveTrustedContact, signInWithPhone } from '../support/accessSteps';
 import { backend } from '../support/backend';
 import { confirmFeeSheet } from '../support/cardSteps';
+import { pressControl } from '../support/controlSteps';
 import { createEmulatorPlatform } from '../support/createEmulatorPlatform';
-import {
-  fillField,
-  overrideResponse,
-  pressControl,
-  renderAppWithCard,
-  reviewAndConfirm,
-} from '../support/paymentSteps';
+import { overrideResponse, renderAppWithCard, reviewAndConfirm } from '../support/paymentSteps';
 import { renderApp, renderSignedInApp } from '../support/renderApp';
 
 async function createLink() {
@@ -33,9 +28,7 @@ test('a link that starts the app survives sign-in, recovery set-up and a first c
   await pressControl('Continue');
   await pressControl('Add a card');
   await confirmFeeSheet(platform);
-  await pressControl(/^Trusted contact/);
-  await fillField(en.access.contact.phone, createPhoneNumber());
-  await pressControl(en.access.contact.save);
+  await saveTrustedContact();
   await screen.findByLabelText(/^Pay with Verve/);
   await reviewAndConfirm();
 

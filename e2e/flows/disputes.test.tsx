@@ -9,17 +9,10 @@ import {
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openSetting } from '../support/accessSteps';
 import { backend } from '../support/backend';
-import { createEmulatorPlatform } from '../support/createEmulatorPlatform';
-import { fillField, pressControl } from '../support/paymentSteps';
-import { renderSignedInApp } from '../support/renderApp';
+import { fillField, pressControl } from '../support/controlSteps';
+import { renderAtLink, renderSignedInApp } from '../support/renderApp';
 
 const FREEZE_BUTTON = 'Open case and freeze card';
-
-function renderAtLink(user, path) {
-  const platform = createEmulatorPlatform();
-  platform.links.initialUrl = `aljihu://${path}`;
-  return renderSignedInApp(user, platform);
-}
 
 async function renderDisputeForm(user, actionLabel = "I didn't make this") {
   const { platform } = await renderAtLink(user, `receipt/${(await sendTransfer(user)).id}`);

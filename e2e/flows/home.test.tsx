@@ -5,8 +5,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { returnToForeground } from '../support/accessSteps';
 import { waitUntilCached } from '../support/activitySteps';
 import { backend } from '../support/backend';
+import { pressControl } from '../support/controlSteps';
 import { createEmulatorPlatform } from '../support/createEmulatorPlatform';
-import { pressControl, renderAppWithCard } from '../support/paymentSteps';
+import { renderAppWithCard } from '../support/paymentSteps';
 import { renderSignedInApp } from '../support/renderApp';
 
 test('Home shows an error, and never ₦0.00, when the balance cannot be loaded', async () => {

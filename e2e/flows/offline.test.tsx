@@ -10,8 +10,8 @@ import { screen } from '@testing-library/react-native';
 import { openSetting, signInWithPhone } from '../support/accessSteps';
 import { openActivity, waitUntilCached } from '../support/activitySteps';
 import { backend } from '../support/backend';
+import { pressControl } from '../support/controlSteps';
 import { createEmulatorPlatform } from '../support/createEmulatorPlatform';
-import { pressControl } from '../support/paymentSteps';
 import { renderApp, renderSignedInApp } from '../support/renderApp';
 
 async function signUpNewUser() {

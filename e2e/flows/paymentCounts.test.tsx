@@ -9,13 +9,9 @@ import { RefreshControl } from 'react-native';
 import { measureRenders } from 'reassure';
 import { waitUntilCached } from '../support/activitySteps';
 import { backend } from '../support/backend';
+import { pressControl } from '../support/controlSteps';
 import { createEmulatorPlatform, type EmulatorPlatform } from '../support/createEmulatorPlatform';
-import {
-  PAY_BUTTON,
-  pressControl,
-  renderAppWithCard,
-  renderTransferReview,
-} from '../support/paymentSteps';
+import { PAY_BUTTON, renderAppWithCard, renderTransferReview } from '../support/paymentSteps';
 
 /** Returns a function that lists the operations called from now on. */
 function recordOperations({ firebase: { calls } }: EmulatorPlatform) {

@@ -5,7 +5,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { waitUntilCached } from '../support/activitySteps';
 import { openHub } from '../support/assistantSteps';
 import { backend } from '../support/backend';
-import { PAY_BUTTON, pressControl, renderTransferReview } from '../support/paymentSteps';
+import { pressControl } from '../support/controlSteps';
+import { PAY_BUTTON, renderTransferReview } from '../support/paymentSteps';
 import { renderSignedInApp } from '../support/renderApp';
 
 const CHECKING_TEXT = "Checking your payment. Don't pay again";

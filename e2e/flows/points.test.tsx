@@ -4,7 +4,8 @@ import { createUserWithCard } from '@aljihu/dev/harness/builders/cards';
 import { buyAirtime, earnInvitePoints } from '@aljihu/dev/harness/builders/payments';
 import { screen, waitFor } from '@testing-library/react-native';
 import { backend } from '../support/backend';
-import { fillField, overrideResponse, pressControl } from '../support/paymentSteps';
+import { fillField, pressControl } from '../support/controlSteps';
+import { overrideResponse } from '../support/paymentSteps';
 import { renderSignedInApp } from '../support/renderApp';
 
 async function renderAppWith100Points() {
@@ -83,13 +84,19 @@ test('the history pages to its end', async () => {
   await waitFor(() => expect(screen.queryByLabelText('Show more')).not.toBeOnTheScreen());
 });
 
-test('the invite code can be copied and shared', async () => {
+test('the invite code can be copied', async () => {
   const { user, platform } = await renderPointsOfNewUser();
 
   await pressControl('Copy invite code');
-  await pressControl('Share');
 
   expect(platform.clipboard.text).toBe(user.inviteCode);
+});
+
+test('the invite code can be shared', async () => {
+  const { user, platform } = await renderPointsOfNewUser();
+
+  await pressControl('Share');
+
   expect(platform.sharing.sharedTexts).toEqual([expect.stringContaining(user.inviteCode)]);
 });
 

@@ -8,13 +8,14 @@ import { RECOVERY_METHOD_STORAGE_KEY } from '@aljihu/mobile/src/services/accessS
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { enterCode, openSetting, signInWithPhone, waitForCode } from '../support/accessSteps';
 import { backend } from '../support/backend';
+import { fillField, pressControl } from '../support/controlSteps';
 import { renderApp, renderSignedInApp } from '../support/renderApp';
 
 async function openSetup(methodLabel: RegExp) {
   const user = await createUser(backend, { recoveryMethod: 'none' });
   const { platform } = await renderSignedInApp(user);
   await openSetting('Account recovery, Not set up');
-  fireEvent.press(await screen.findByLabelText(methodLabel));
+  await pressControl(methodLabel);
   return { user, platform };
 }
 
@@ -79,13 +80,21 @@ describe('setting up a phrase', () => {
     await waitFor(() => expect(screen.queryAllByLabelText(WORD_LABEL).length).toBe(0));
   });
 
-  test('wrong words are marked, and Back shows the same phrase', async () => {
+  test('wrong words are marked', async () => {
+    await openSetup(/^Recovery phrase/);
+
+    await submitWordCheck((await readWords()).map((word) => `${word}x`));
+
+    expect(await screen.findAllByText(/That isn't the word/)).toHaveLength(3);
+  });
+
+  test('Back from the word check shows the same phrase', async () => {
     await openSetup(/^Recovery phrase/);
     const words = await readWords();
+    await pressControl("I've written them down");
+    await screen.findByLabelText('Save recovery phrase');
 
-    await submitWordCheck(words.map((word) => `${word}x`));
-    expect(await screen.findAllByText(/That isn't the word/)).toHaveLength(3);
-    fireEvent.press(screen.getByLabelText('Back'));
+    await pressControl('Back');
 
     expect(await readWords()).toEqual(words);
   });
@@ -108,8 +117,8 @@ describe('setting up a trusted contact', () => {
     const phoneNumbers = ['01 270 0000', '\u202A+234 803 111 2222\u202C', '0905-333-4444'];
     platform.contacts.result = { status: 'picked', name: 'Mama', phoneNumbers };
 
-    fireEvent.press(await screen.findByLabelText('Choose from contacts'));
-    fireEvent.press(await screen.findByLabelText('0905 333 4444'));
+    await pressControl('Choose from contacts');
+    await pressControl('0905 333 4444');
     fireEvent.press(screen.getByLabelText('Save trusted contact'));
 
     await screen.findByLabelText('Account recovery, Trusted contact');
@@ -131,8 +140,8 @@ describe('setting up a trusted contact', () => {
     const { platform } = await openSetup(/^Trusted contact/);
     platform.contacts.result = { status: 'denied' };
 
-    fireEvent.press(await screen.findByLabelText('Choose from contacts'));
-    fireEvent.press(await screen.findByLabelText('Open Settings'));
+    await pressControl('Choose from contacts');
+    await pressControl('Open Settings');
 
     expect(platform.links.systemSettingsOpenCount).toBe(1);
   });
@@ -141,8 +150,8 @@ describe('setting up a trusted contact', () => {
 describe('recovering on a new phone', () => {
   async function submitPhrase({ phoneNumber }: TestUser, phrase: string) {
     await signInWithPhone(phoneNumber);
-    fireEvent.press(await screen.findByLabelText('Use my recovery phrase'));
-    fireEvent.changeText(await screen.findByLabelText('Your 12 words'), phrase);
+    await pressControl('Use my recovery phrase');
+    await fillField('Your 12 words', phrase);
     fireEvent.press(screen.getByLabelText('Recover my account'));
   }
 
@@ -182,7 +191,7 @@ describe('recovering on a new phone', () => {
     await renderApp();
     await signInWithPhone(user.phoneNumber);
 
-    fireEvent.press(await screen.findByLabelText(/^Use my trusted contact/));
+    await pressControl(/^Use my trusted contact/);
     await screen.findByText(new RegExp(`ending ${user.contactPhone.slice(-4)}`));
     enterCode(await waitForCode(user.contactPhone));
 
@@ -192,8 +201,8 @@ describe('recovering on a new phone', () => {
 
 describe('locking an account', () => {
   async function openLockForm({ phoneNumber }: TestUser) {
-    fireEvent.press(await screen.findByLabelText(/^Lost your phone\?/));
-    fireEvent.changeText(await screen.findByLabelText("Your account's phone number"), phoneNumber);
+    await pressControl(/^Lost your phone\?/);
+    await fillField("Your account's phone number", phoneNumber);
   }
 
   test('the phrase locks it from a signed-out phone', async () => {

@@ -18,6 +18,7 @@ import {
   signInWithPhone,
 } from '../support/accessSteps';
 import { backend } from '../support/backend';
+import { fillField, pressControl } from '../support/controlSteps';
 import { renderApp, renderSignedInApp } from '../support/renderApp';
 
 async function renderNewAccount(options?: UserOptions) {
@@ -27,6 +28,11 @@ async function renderNewAccount(options?: UserOptions) {
 
 async function fetchProfile({ client }: TestUser) {
   return (await client.getProfile({})).profile;
+}
+
+/** Includes the screen behind an open sheet. */
+function countTexts(text: string | RegExp) {
+  return screen.queryAllByText(text, { includeHiddenElements: true }).length;
 }
 
 describe('preferences', () => {
@@ -41,7 +47,7 @@ describe('preferences', () => {
     const resumeRequests = platform.firebase.delayRequests('updateProfile');
     await openSetting('Language, English');
 
-    fireEvent.press(await screen.findByLabelText('Hausa'));
+    await pressControl('Hausa');
 
     expect(await screen.findByLabelText('Harshe, Hausa')).toBeOnTheScreen();
     resumeRequests();
@@ -52,7 +58,7 @@ describe('preferences', () => {
     const { user, platform } = await renderNewAccount();
     await openSetting('Language, English');
     platform.network.setOnline(false);
-    fireEvent.press(await screen.findByLabelText('Hausa'));
+    await pressControl('Hausa');
     await screen.findByText('Babu intanet');
 
     platform.network.setOnline(true);
@@ -63,11 +69,11 @@ describe('preferences', () => {
   test('the dark theme outlasts a restart', async () => {
     const { restartApp } = await renderNewAccount();
     await openSetting('Theme, Same as phone');
-    fireEvent.press(await screen.findByLabelText('Dark'));
+    await pressControl('Dark');
 
     await restartApp();
 
-    fireEvent.press(await screen.findByLabelText('Settings'));
+    await pressControl('Settings');
     expect(await screen.findByText('Preferences')).toHaveStyle({ color: themes.dark.colors.text });
   });
 
@@ -97,7 +103,7 @@ describe('preferences', () => {
     await renderNewAccount({ name: null });
     await openSetting(/^Add your name/);
 
-    fireEvent.changeText(await screen.findByLabelText('Full name'), ' Ọláolúwa Adé ');
+    await fillField('Full name', ' Ọláolúwa Adé ');
     fireEvent.press(screen.getByLabelText('Save'));
 
     expect(await screen.findByLabelText(/^Ọláolúwa Adé, 0803/)).toBeOnTheScreen();
@@ -127,11 +133,11 @@ describe('an approval request', () => {
 
   test('leaves Home once it is answered', async () => {
     await receiveRequest();
-    await waitFor(() => expect(screen.getAllByText(/Itel A70/).length).toBe(2));
+    await waitFor(() => expect(countTexts(/Itel A70/)).toBe(2));
 
     fireEvent.press(screen.getByLabelText('Reject'));
 
-    await waitFor(() => expect(screen.queryAllByText(/Itel A70/).length).toBe(0));
+    await waitFor(() => expect(countTexts(/Itel A70/)).toBe(0));
   });
 
   test('stays pending when the prompt is cancelled', async () => {
@@ -150,8 +156,8 @@ describe('an approval request', () => {
     fireEvent.press(screen.getByLabelText('Close'));
 
     await openSetting('Devices, Waiting for your approval');
-    fireEvent.press(await screen.findByLabelText(`Itel A70, ${device.requestCode}`));
-    fireEvent.press(await screen.findByLabelText('Approve'));
+    await pressControl(`Itel A70, ${device.requestCode}`);
+    await pressControl('Approve');
 
     expect(await screen.findByLabelText('Remove Itel A70')).toBeOnTheScreen();
   });
@@ -184,8 +190,8 @@ describe('an approval request', () => {
 describe('ending a session', () => {
   async function removeDevice(name: string) {
     await openSetting('Devices');
-    fireEvent.press(await screen.findByLabelText(`Remove ${name}`));
-    fireEvent.press(await screen.findByLabelText('Remove device'));
+    await pressControl(`Remove ${name}`);
+    await pressControl('Remove device');
   }
 
   test('removing another device takes the prompt and ends its access', async () => {
@@ -195,7 +201,7 @@ describe('ending a session', () => {
 
     await removeDevice('Itel A70');
 
-    await waitFor(() => expect(screen.queryAllByText('Itel A70').length).toBe(0));
+    await waitFor(() => expect(countTexts('Itel A70')).toBe(0));
     expect(platform.biometrics.prompts).toHaveLength(1);
     await expect(fetchProfile(otherDevice)).rejects.toMatchObject({ code: 'device_revoked' });
   });
@@ -223,7 +229,7 @@ describe('ending a session', () => {
   test('after sign-out, a code alone signs in again', async () => {
     const { user } = await renderNewAccount();
     await openSetting('Sign out');
-    fireEvent.press(await screen.findByLabelText('Yes, sign out'));
+    await pressControl('Yes, sign out');
 
     await signInWithPhone(user.phoneNumber);
 
@@ -253,8 +259,8 @@ test('signed out, Help calls the configured support number', async () => {
     email: null,
   }));
 
-  fireEvent.press(await screen.findByLabelText('Help'));
-  fireEvent.press(await screen.findByLabelText('Call us, 0700 000 0000'));
+  await pressControl('Help');
+  await pressControl('Call us, 0700 000 0000');
 
   expect(platform.links.openedUrls).toEqual(['tel:07000000000']);
 });

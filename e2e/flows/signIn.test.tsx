@@ -15,6 +15,7 @@ import {
   waitForCode,
 } from '../support/accessSteps';
 import { backend } from '../support/backend';
+import { fillField, pressControl } from '../support/controlSteps';
 import { createEmulatorPlatform } from '../support/createEmulatorPlatform';
 import { renderApp } from '../support/renderApp';
 
@@ -22,8 +23,8 @@ describe('phone sign-in', () => {
   test('Welcome can be read in another language before signing in', async () => {
     await renderApp();
 
-    fireEvent.press(await screen.findByLabelText('Language, English'));
-    fireEvent.press(await screen.findByLabelText('Hausa'));
+    await pressControl('Language, English');
+    await pressControl('Hausa');
 
     expect(await screen.findByLabelText('Ci gaba da lambar waya')).toBeOnTheScreen();
   });
@@ -31,8 +32,8 @@ describe('phone sign-in', () => {
   test('a foreign number is refused beside its field, and no SMS is requested', async () => {
     const { platform } = await renderApp();
 
-    fireEvent.press(await screen.findByLabelText('Continue with phone number'));
-    fireEvent.changeText(await screen.findByLabelText('Phone number'), '+233 24 123 4567');
+    await pressControl('Continue with phone number');
+    await fillField('Phone number', '+233 24 123 4567');
     fireEvent.press(screen.getByLabelText('Send code'));
 
     expect(await screen.findByText('Use a Nigerian number (+234).')).toBeOnTheScreen();
@@ -83,7 +84,7 @@ describe('phone sign-in', () => {
     const phoneNumber = createPhoneNumber();
     await submitPhoneNumber(phoneNumber);
 
-    fireEvent.press(await screen.findByLabelText('I already have a code'));
+    await pressControl('I already have a code');
     enterCode(await waitForCode(phoneNumber));
 
     expect(await screen.findByText('Choose your language')).toBeOnTheScreen();
@@ -102,7 +103,7 @@ describe('resending the code', () => {
     platform.firebase.interceptCalls('requestSignInCode', createReply);
     const countdownEndsAt = Date.now() + CODE_RESEND_INTERVAL_SECONDS * SECOND_MS;
     jest.spyOn(Date, 'now').mockReturnValue(countdownEndsAt);
-    fireEvent.press(await screen.findByLabelText('Send a new code'));
+    await pressControl('Send a new code');
     return { platform, phoneNumber };
   }
 
@@ -127,7 +128,7 @@ describe('the first run', () => {
   async function submitInviteCode(text: string) {
     const app = await renderApp();
     await signInWithPhone(createPhoneNumber());
-    fireEvent.changeText(await screen.findByLabelText('Invite code'), text);
+    await fillField('Invite code', text);
     fireEvent.press(screen.getByLabelText('Continue'));
     return app;
   }
@@ -194,7 +195,7 @@ describe('a new device', () => {
   test('shows the 24-hour wait after support approves its escalation', async () => {
     const { user, restartApp } = await renderPendingDevice();
     fireEvent.press(screen.getByLabelText('Ask support'));
-    fireEvent.changeText(await screen.findByLabelText('Your message'), 'My phone was stolen');
+    await fillField('Your message', 'My phone was stolen');
     fireEvent.press(screen.getByLabelText('Send to support'));
     await screen.findByText('Support has your request');
 

@@ -4,14 +4,11 @@ import { createBvn } from '@aljihu/dev/sandbox/testData';
 import { screen, waitFor } from '@testing-library/react-native';
 import { backend } from '../support/backend';
 import { openCardDetail } from '../support/cardSteps';
-import { createEmulatorPlatform } from '../support/createEmulatorPlatform';
-import { fillField, pressControl } from '../support/paymentSteps';
-import { renderSignedInApp } from '../support/renderApp';
+import { fillField, pressControl } from '../support/controlSteps';
+import { renderAtLink, renderSignedInApp } from '../support/renderApp';
 
 async function renderVerification(user?: TestUser) {
-  const platform = createEmulatorPlatform();
-  platform.links.initialUrl = 'aljihu://verification';
-  return renderSignedInApp(user ?? (await createUser(backend)), platform);
+  return renderAtLink(user ?? (await createUser(backend)), 'verification');
 }
 
 async function enterBvn(text: string) {

@@ -1,12 +1,13 @@
-import { readLatestCode } from '@aljihu/dev/harness/builders/access';
+import { createPhoneNumber, readLatestCode } from '@aljihu/dev/harness/builders/access';
 import { createAgent, findCase } from '@aljihu/dev/harness/builders/support';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { backend } from './backend';
+import { fillField, pressControl } from './controlSteps';
 import type { EmulatorPlatform } from './createEmulatorPlatform';
 
 export async function submitPhoneNumber(text: string): Promise<void> {
-  fireEvent.press(await screen.findByLabelText('Continue with phone number'));
-  fireEvent.changeText(await screen.findByLabelText('Phone number'), text);
+  await pressControl('Continue with phone number');
+  await fillField('Phone number', text);
   fireEvent.press(screen.getByLabelText('Send code'));
 }
 
@@ -26,8 +27,15 @@ export async function signInWithPhone(phoneNumber: string): Promise<void> {
 }
 
 export async function openSetting(label: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByLabelText('Settings'));
-  fireEvent.press(await screen.findByLabelText(label));
+  await pressControl('Settings');
+  await pressControl(label);
+}
+
+/** Completes RecoverySetup with a trusted contact. */
+export async function saveTrustedContact(): Promise<void> {
+  await pressControl(/^Trusted contact/);
+  await fillField("Your contact's phone number", createPhoneNumber());
+  await pressControl('Save trusted contact');
 }
 
 export function returnToForeground({ lifecycle }: EmulatorPlatform): void {

@@ -1,6 +1,6 @@
 import { CACHE_STORAGE_KEY } from '@aljihu/mobile/src/queries/persistedCache';
 import { screen, waitFor } from '@testing-library/react-native';
-import { pressControl } from './paymentSteps';
+import { pressControl } from './controlSteps';
 import type { RenderedApp } from './renderApp';
 
 /** Opens the Activity tab of a user with payments, and waits for the server's first page. */

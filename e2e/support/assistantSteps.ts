@@ -1,16 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { fillField, pressControl } from './controlSteps';
 
 export async function openChat() {
-  fireEvent.press(await screen.findByLabelText('Assistant'));
+  await pressControl('Assistant');
 }
 
 export async function openHub() {
   await openChat();
-  fireEvent.press(await screen.findByLabelText(/^Assistant hub/));
+  await pressControl(/^Assistant hub/);
 }
 
 export async function sendChatMessage(text: string) {
   await openChat();
-  fireEvent.changeText(await screen.findByLabelText('Message'), text);
+  await fillField('Message', text);
   fireEvent.press(screen.getByLabelText('Send message'));
 }

@@ -1,9 +1,9 @@
 import type { Card } from '@aljihu/contracts';
 import type { BrowserResult } from '@aljihu/mobile/src/platform/Platform';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { backend } from './backend';
+import { pressControl, pressSheetButton } from './controlSteps';
 import type { EmulatorPlatform } from './createEmulatorPlatform';
-import { pressControl } from './paymentSteps';
 
 interface CardFormOptions {
   cardNumber?: string;
@@ -14,10 +14,6 @@ export async function openFeeSheet(): Promise<void> {
   await pressControl('Cards');
   await pressControl('Add card');
   await screen.findByTestId('bottom-sheet');
-}
-
-export async function pressSheetButton(label: string): Promise<void> {
-  fireEvent.press(within(await screen.findByTestId('bottom-sheet')).getByLabelText(label));
 }
 
 /** Taps Add card on the fee sheet, and completes the partner's form when it opens. */

@@ -1,22 +1,13 @@
 import type { OperationName } from '@aljihu/contracts';
 import { createUserWithCard, type CardOptions } from '@aljihu/dev/harness/builders/cards';
 import { createAccountNumber } from '@aljihu/dev/sandbox/testData';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { backend } from './backend';
+import { fillField, pressControl } from './controlSteps';
 import type { EmulatorPlatform } from './createEmulatorPlatform';
 import { renderSignedInApp } from './renderApp';
 
 export const PAY_BUTTON = /^Pay ₦/;
-
-/** Waits until the control exists and is enabled, then presses it. */
-export async function pressControl(label: string | RegExp) {
-  await waitFor(() => expect(screen.getByLabelText(label)).toBeEnabled());
-  fireEvent.press(screen.getByLabelText(label));
-}
-
-export async function fillField(label: string | RegExp, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 /** Goes from Home to Send, and selects accountNumber at GTBank. */
 export async function enterRecipient(accountNumber: string) {

@@ -78,3 +78,10 @@ export async function renderSignedInApp(
   await storeSession(platform, user);
   return renderApp(platform);
 }
+
+/** Starts the signed-in app as a tap on `aljihu://<path>` does. */
+export function renderAtLink(user: Session, path: string): Promise<RenderedApp> {
+  const platform = createEmulatorPlatform();
+  platform.links.initialUrl = `aljihu://${path}`;
+  return renderSignedInApp(user, platform);
+}
