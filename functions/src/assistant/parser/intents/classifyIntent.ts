@@ -1,9 +1,10 @@
 import type { Entities } from '../entities/extractEntities';
 import type { Message } from '../text/Message';
 import { classifyPayment, type PaymentIntent } from './classifyPayment';
+import { asksAboutBalance, asksAboutPoints } from './detectBalanceQuery';
 import { requestsFreeze, requestsMemory, requestsReminder } from './detectCommand';
+import { asksAboutTransactions } from './detectHistoryQuery';
 import { isHypothetical, isNegated, isOutOfScope, isPastedMessage } from './detectNonRequest';
-import { asksAboutBalance, asksAboutPoints, asksAboutTransactions } from './detectQuery';
 import { isTerseRequest } from './isTerseRequest';
 
 export type Intent =

@@ -9,7 +9,7 @@ import {
   isBoundaryAt,
 } from '../text/phraseQueries';
 import { PAYMENT_VERBS } from '../text/tagGroups';
-import { isQuestion } from './detectNonRequest';
+import { isQuestion } from './detectQuestion';
 
 export function requestsReminder(message: Message, { schedule }: Entities): boolean {
   // "Remind me how much I spent" is a question.

@@ -1,12 +1,6 @@
 import type { Tag } from '../text/lexicon';
 import type { Message } from '../text/Message';
-import {
-  findPhrases,
-  getTextAt,
-  hasSequence,
-  hasTag,
-  hasPunctuationAt,
-} from '../text/phraseQueries';
+import { findPhrases, getTextAt, hasSequence, hasTag } from '../text/phraseQueries';
 import { PAYMENT_VERBS } from '../text/tagGroups';
 
 const MIN_PASTED_HINT_COUNT = 2;
@@ -52,13 +46,6 @@ export function isHypothetical(message: Message): boolean {
   return (
     hasTag(message, 'hypothetical') &&
     !hasTag(message, 'remainder', 'enough', 'balance', 'points', 'history')
-  );
-}
-
-export function isQuestion(message: Message): boolean {
-  return (
-    hasTag(message, 'question', 'howMuch', 'pastQuestion') ||
-    message.tokens.some((_, index) => hasPunctuationAt(message, index, '?'))
   );
 }
 

@@ -7,13 +7,14 @@ import {
   hasSequence,
   hasTag,
   hasTagAt,
+  isBoundaryAt,
   isNameWordAt,
   isNumberAt,
   listIndexes,
   listPrecedingIndexes,
 } from '../text/phraseQueries';
 import { PAYMENT_VERBS } from '../text/tagGroups';
-import { isQuestion } from './detectNonRequest';
+import { isQuestion } from './detectQuestion';
 import { isNameAndAmount } from './sentencePatterns';
 
 const SENTENCE_TAGS: Tag[] = [
@@ -46,11 +47,12 @@ function listNameIndexes(message: Message, entities: Entities): number[] {
   if (name === undefined) {
     return [];
   }
-  const isFirstWord = name.endIndex === 2 && isNumberAt(message, name.endIndex);
+  const precedesNumber =
+    isBoundaryAt(message, name.startIndex - 1) && isNumberAt(message, name.startIndex + 1);
   const isName =
     ['to', 'for', 'verb'].includes(name.marker) ||
     identifiers.length > 0 ||
-    isFirstWord ||
+    precedesNumber ||
     hasTagAt(message, name.endIndex - 1, 'person') ||
     isNameAndAmount(message, entities);
   return isName ? listIndexes(name) : [];
