@@ -11,7 +11,6 @@ const SPENT = 'jiri/jirila/jigoro/riri/tufuru/kpofuru/mebiri/lara/weputara/kwuol
 const I_SENT =
   'ezigaara/ezigara/ezigala/ezigaala/ezipuru/akwuru/akwuola/azuru/azutara/azutala/egotere/egotela/enyefere/enyefela/etinyere/azuola/azurula m';
 const ACCOUNT = 'akauntu/akaunt/akant/akaunti/account';
-const AMOUNT = 'ego/naira/puku/nde/nari/otu';
 
 export const igbo: Vocabulary = {
   concepts: {

@@ -1,7 +1,7 @@
 import { ASSISTANT_PAYMENT_TYPES, type AssistantPaymentType } from '@aljihu/contracts';
 import type { Entities } from '../entities/extractEntities';
 import type { Message } from '../text/Message';
-import { countUnknownWords, hasSequence, hasTag } from '../text/phraseQueries';
+import { hasSequence, hasTag } from '../text/phraseQueries';
 import { MONEY_NOUNS } from '../text/tagGroups';
 import { findImpliedProduct, findNamedProduct } from './findProduct';
 import {

@@ -2,7 +2,7 @@ import type { Entities } from '../entities/extractEntities';
 import type { Message } from '../text/Message';
 import { countUnknownWords, hasSequence, hasTag } from '../text/phraseQueries';
 import { ACCOUNT_NOUNS, MONEY_NOUNS, PAYMENT_VERBS, PRODUCT_NOUNS } from '../text/tagGroups';
-import { asksForInformation } from './detectQuestion';
+import { asksForInformation, isQuestion } from './detectQuestion';
 
 function hasOtherTopic(message: Message): boolean {
   return countUnknownWords(message) > 0 || hasTag(message, 'bill', 'offTopic', ...PRODUCT_NOUNS);

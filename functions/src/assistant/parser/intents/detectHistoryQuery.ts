@@ -2,7 +2,7 @@ import { SPENDING_PERIODS } from '@aljihu/contracts';
 import type { Entities } from '../entities/extractEntities';
 import type { Message } from '../text/Message';
 import { countUnknownWords, hasSequence, hasTag } from '../text/phraseQueries';
-import { ACCOUNT_NOUNS, MONEY_NOUNS, PAYMENT_VERBS, PRODUCT_NOUNS } from '../text/tagGroups';
+import { MONEY_NOUNS, PAYMENT_VERBS, PRODUCT_NOUNS } from '../text/tagGroups';
 import { asksForInformation } from './detectQuestion';
 
 const PAST_PERIODS = SPENDING_PERIODS.filter((period) => period !== 'today');

@@ -2,7 +2,7 @@ import { correctSpelling } from './correctSpelling';
 import type { Message } from './Message';
 import { getTextAt, hasTag, hasTagAt, isCapitalizedAt, isNumberAt } from './phraseQueries';
 import { tagTokens } from './tagTokens';
-import { tokenizeText, type Token } from './tokenizeText';
+import { tokenizeText } from './tokenizeText';
 
 // It matches no phrase, so the token is read as a name from its typedText.
 const NAME_PLACEHOLDER = '<name>';
