@@ -5,7 +5,10 @@ import type { Token } from './tokenizeText';
 
 function matchPhrasesAt(tokens: Token[], startIndex: number): Phrase[] {
   const patterns = getLexicon().patternsByFirstWord.get(tokens[startIndex]?.text ?? '') ?? [];
+  const nextWord = tokens[startIndex + 1]?.text ?? '';
+  // A common word starts hundreds of patterns, and their second word excludes most of them.
   return patterns
+    .filter(({ wordChoices }) => wordChoices[1]?.includes(nextWord) ?? true)
     .filter(({ wordChoices }) =>
       wordChoices.every((choices, offset) =>
         choices.includes(tokens[startIndex + offset]?.text ?? ''),
