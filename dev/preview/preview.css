@@ -15,6 +15,11 @@ textarea[dir]:focus {
   scrollbar-width: none;
 }
 
+/* react-native-web ignores thumbColor while a Switch is on. */
+div:has(+ input[role='switch']:checked) {
+  background-color: #ffffff !important;
+}
+
 .preview {
   display: flex;
   flex: 1;

@@ -3,6 +3,9 @@ import type { Session } from '../app/storeSession';
 import type { FakePlatform } from '../fakes/createFakePlatform';
 import type { Backend } from '../harness/Backend';
 
+/** Its `evaluate` controls the fake adapters of the running app. */
+export type Phone = JSHandle<FakePlatform>;
+
 export interface OpenAppOptions {
   /** A user from the harness's builders. Without one, the app is a fresh install. */
   user?: Session;
@@ -19,8 +22,8 @@ export interface ScenarioContext {
   /** Between captures the page is in English, light and 390 wide. */
   page: Page;
   backend: Backend;
-  /** Starts the app on a clean phone. The handle's `evaluate` controls its fake adapters. */
-  openApp: (options?: OpenAppOptions) => Promise<JSHandle<FakePlatform>>;
+  /** Starts the app on a clean phone. */
+  openApp: (options?: OpenAppOptions) => Promise<Phone>;
   /** Captures the current state in every selected language, theme and width. */
   captureScreen: (stateName: string, options?: CaptureOptions) => Promise<void>;
 }

@@ -1,8 +1,7 @@
-import type { JSHandle, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { PREVIEW_URL } from '../environment/addresses';
-import type { FakePlatform } from '../fakes/createFakePlatform';
 import type { PreviewAutomation } from '../preview/previewAutomation';
-import type { OpenAppOptions } from './Scenario';
+import type { OpenAppOptions, Phone } from './Scenario';
 
 /** The first request makes Metro build the whole bundle. */
 const BUNDLE_TIMEOUT_MS = 240_000;
@@ -10,7 +9,7 @@ const BUNDLE_TIMEOUT_MS = 240_000;
 export async function openApp(
   page: Page,
   { user, preparePlatform }: OpenAppOptions = {},
-): Promise<JSHandle<FakePlatform>> {
+): Promise<Phone> {
   await page.goto(`${PREVIEW_URL}/?automated&phone=${crypto.randomUUID()}`, {
     timeout: BUNDLE_TIMEOUT_MS,
   });

@@ -13,13 +13,10 @@ import {
   sendTransfer,
 } from '../../harness/builders/payments';
 import { createAccountNumber, createCardNumber, createMeterNumber } from '../../sandbox/testData';
-import type { Scenario, ScenarioContext } from '../Scenario';
+import type { Scenario } from '../Scenario';
+import { disconnectNetwork, openDeepLink, openTab, pressButton, waitForText } from '../steps';
 
-const RECEIPT_HEIGHT = 1500;
-
-async function openActivityTab({ page }: ScenarioContext): Promise<void> {
-  await page.getByLabel('Activity', { exact: true }).click();
-}
+const FULL_HEIGHT = { height: 1500 };
 
 function createReceiptScenario(
   name: string,
@@ -32,15 +29,12 @@ function createReceiptScenario(
       const user = await createUserWithCard(backend, { cardNumber });
       const { id } = await createPayment(user);
       const phone = await openApp({ user });
-      await phone.evaluate(
-        (platform, url) => platform.links.receiveUrl(url),
-        `aljihu://receipt/${id}`,
-      );
-      await page.getByText('What happened').waitFor();
-      await captureScreen(name, { height: RECEIPT_HEIGHT });
+      await openDeepLink(phone, `receipt/${id}`);
+      await waitForText(page, 'What happened');
+      await captureScreen(name, FULL_HEIGHT);
 
-      await page.getByRole('button', { name: 'Share', exact: true }).click();
-      await page.getByText('As image').waitFor();
+      await pressButton(page, 'Share');
+      await waitForText(page, 'As image');
       await captureScreen(`${name}-share`);
     },
   };
@@ -49,8 +43,7 @@ function createReceiptScenario(
 export const scenarios: Scenario[] = [
   {
     name: 'list',
-    async run(context) {
-      const { page, backend, openApp, captureScreen } = context;
+    async run({ page, backend, openApp, captureScreen }) {
       const user = await createUserWithBalance(backend, 1_500_000);
       await makePayment(user, buildCableRequest());
       await makePayment(user, buildDataRequest());
@@ -60,16 +53,16 @@ export const scenarios: Scenario[] = [
       await buyPower(user, { amountKobo: 500_000 });
       await sendPendingTransfer(user);
       const phone = await openApp({ user });
-      await openActivityTab(context);
-      await page.getByText('Money out').waitFor();
+      await openTab(page, 'Activity');
+      await waitForText(page, 'Money out');
       await captureScreen('list');
 
-      await page.getByRole('button', { name: 'Date', exact: true }).click();
-      await page.getByText('Last month').waitFor();
+      await pressButton(page, 'Date');
+      await waitForText(page, 'Last month');
       await captureScreen('date-filter');
       await page.getByText('This month').click();
 
-      await page.getByRole('button', { name: 'Type', exact: true }).click();
+      await pressButton(page, 'Type');
       await page.getByRole('radio', { name: 'Transfer' }).waitFor();
       await captureScreen('type-filter');
       await page.getByRole('radio', { name: 'Transfer' }).click();
@@ -77,23 +70,22 @@ export const scenarios: Scenario[] = [
       await captureScreen('filtered');
 
       await page.getByLabel('Search name, number or amount').fill('Nobody');
-      await page.getByText('No payments match').waitFor();
+      await waitForText(page, 'No payments match');
       await captureScreen('no-match');
 
       await page.getByText('Show everything').click();
-      await page.getByText('Money out').waitFor();
-      await phone.evaluate((platform) => platform.network.setOnline(false));
+      await waitForText(page, 'Money out');
+      await disconnectNetwork(phone);
       await captureScreen('offline');
     },
   },
   {
     name: 'second-page',
-    async run(context) {
-      const { page, backend, openApp, captureScreen } = context;
+    async run({ page, backend, openApp, captureScreen }) {
       const user = await createUserWithCard(backend);
       await fillActivityPage(user);
       await openApp({ user });
-      await openActivityTab(context);
+      await openTab(page, 'Activity');
       await page.getByText('Money out').hover();
       await page.mouse.wheel(0, 2000);
       await page.getByRole('button', { name: /^Card fee/ }).waitFor();
@@ -102,8 +94,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'states',
-    async run(context) {
-      const { page, backend, openApp, captureScreen } = context;
+    async run({ page, backend, openApp, captureScreen }) {
       const phone = await openApp({
         user: await createUser(backend),
         preparePlatform({ firebase }) {
@@ -111,18 +102,18 @@ export const scenarios: Scenario[] = [
           firebase.dropRequests('listTransactions');
         },
       });
-      await openActivityTab(context);
+      await openTab(page, 'Activity');
       await page.getByRole('button', { name: 'Try again' }).waitFor();
       await captureScreen('error');
 
       const resumeRequests = await phone.evaluateHandle((platform) =>
         platform.firebase.delayRequests('listTransactions'),
       );
-      await page.getByRole('button', { name: 'Try again' }).click();
+      await pressButton(page, 'Try again');
       await captureScreen('loading');
 
       await resumeRequests.evaluate((resume) => resume());
-      await page.getByText('Each one comes with a receipt').waitFor();
+      await waitForText(page, 'Each one comes with a receipt');
       await captureScreen('empty');
     },
   },

@@ -1,18 +1,11 @@
-import type { JSHandle } from '@playwright/test';
-import type { FakePlatform } from '../../fakes/createFakePlatform';
 import { createUser } from '../../harness/builders/access';
 import { createCardNumber, type CardOutcome } from '../../sandbox/testData';
-import { openCardsTab } from '../cardSteps';
-import { pressButton, waitForText } from '../paymentSteps';
-import type { Scenario, ScenarioContext } from '../Scenario';
+import type { Phone, Scenario, ScenarioContext } from '../Scenario';
+import { openTab, pressButton, waitForText } from '../steps';
 
-async function openFeeSheet({
-  page,
-  backend,
-  openApp,
-}: ScenarioContext): Promise<JSHandle<FakePlatform>> {
+async function openFeeSheet({ page, backend, openApp }: ScenarioContext): Promise<Phone> {
   const phone = await openApp({ user: await createUser(backend) });
-  await openCardsTab(page);
+  await openTab(page, 'Cards');
   await waitForText(page, 'Contactless');
   await pressButton(page, 'Add card');
   await waitForText(page, 'non-refundable');
@@ -22,7 +15,7 @@ async function openFeeSheet({
 /** The fake browser closes at once, so checkCardForm is delayed until the form is complete. */
 async function submitForm(
   { page, backend }: ScenarioContext,
-  phone: JSHandle<FakePlatform>,
+  phone: Phone,
   outcome: CardOutcome,
   onChecking?: () => Promise<void>,
 ): Promise<void> {

@@ -10,10 +10,11 @@ import { createUserWithCard } from '../../harness/builders/cards';
 import { buyPower, sendTransfer } from '../../harness/builders/payments';
 import { createAccountNumber } from '../../sandbox/testData';
 import type { Scenario } from '../Scenario';
+import { openDeepLink, openTab, waitForText } from '../steps';
 
 async function openChat(page: Page): Promise<void> {
-  await page.getByLabel('Assistant', { exact: true }).click();
-  await page.getByText('What can I do for you?').waitFor();
+  await openTab(page, 'Assistant');
+  await waitForText(page, 'What can I do for you?');
 }
 
 async function sendMessage(page: Page, text: string, expectedReply: string): Promise<void> {
@@ -32,7 +33,7 @@ export const scenarios: Scenario[] = [
       await sendMessage(page, 'abeg load 5h MTN for my line', "Here's your draft");
       await captureScreen('draft');
       await page.getByLabel('Discard').click();
-      await page.getByText('Discarded').waitFor();
+      await waitForText(page, 'Discarded');
       await captureScreen('draft-discarded');
       await sendMessage(page, 'buy glo data for my line', 'Which plan');
       await captureScreen('question');
@@ -83,11 +84,8 @@ export const scenarios: Scenario[] = [
         await page.getByRole('tab', { name }).click();
         await captureScreen(`hub-${name.toLowerCase().replace(' ', '-')}`);
       }
-      await phone.evaluate(
-        (platform, url) => platform.links.receiveUrl(url),
-        `aljihu://reminder/${reminder.id}`,
-      );
-      await page.getByText("Here's your draft").waitFor();
+      await openDeepLink(phone, `reminder/${reminder.id}`);
+      await waitForText(page, "Here's your draft");
       await captureScreen('reminder');
     },
   },
@@ -97,10 +95,10 @@ export const scenarios: Scenario[] = [
       const phone = await openApp({ user: await createUser(backend) });
       await openChat(page);
       await page.getByLabel('Assistant hub').click();
-      await page.getByText('No saved numbers yet').waitFor();
+      await waitForText(page, 'No saved numbers yet');
       await captureScreen('hub-empty');
-      await phone.evaluate((platform) => platform.links.receiveUrl('aljihu://reminder/forgotten'));
-      await page.getByText('This reminder is gone').waitFor();
+      await openDeepLink(phone, 'reminder/forgotten');
+      await waitForText(page, 'This reminder is gone');
       await captureScreen('reminder-missing');
     },
   },

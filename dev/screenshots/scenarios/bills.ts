@@ -1,8 +1,8 @@
 import { createUserWithCard } from '../../harness/builders/cards';
 import { buyAirtime } from '../../harness/builders/payments';
 import { createMeterNumber, createSmartcardNumber } from '../../sandbox/testData';
-import { fillField, pressButton, waitForText } from '../paymentSteps';
 import type { Scenario } from '../Scenario';
+import { fillField, pressButton, waitForText } from '../steps';
 
 function createPowerScenario(outcome: 'keyChange' | 'lateToken', expectedText: string): Scenario {
   return {

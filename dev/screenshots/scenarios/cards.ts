@@ -9,9 +9,8 @@ import {
 import { sendTransfer } from '../../harness/builders/payments';
 import { createDisputedTransfer } from '../../harness/builders/support';
 import { createCardNumber } from '../../sandbox/testData';
-import { fillField, pressButton, waitForText } from '../paymentSteps';
 import type { Scenario } from '../Scenario';
-import { openCardsTab } from '../cardSteps';
+import { fillField, openTab, pressButton, waitForText } from '../steps';
 
 const FULL_HEIGHT = { height: 1100 };
 
@@ -27,7 +26,7 @@ export const scenarios: Scenario[] = [
       const restoreRequests = await phone.evaluateHandle(({ firebase }) =>
         firebase.dropRequests('listCards'),
       );
-      await openCardsTab(page);
+      await openTab(page, 'Cards');
       await waitForText(page, "We couldn't load this");
       await captureScreen('error');
       await restoreRequests.evaluate((undoFault) => undoFault());
@@ -52,7 +51,7 @@ export const scenarios: Scenario[] = [
       await user.client.renameCard({ cardId: secondCard.id, nickname: 'Market and school money' });
       await user.client.freezeCard({ cardId: secondCard.id });
       const phone = await openApp({ user });
-      await openCardsTab(page);
+      await openTab(page, 'Cards');
       await waitForText(page, 'Salary');
       await captureScreen('list');
       await pressButton(page, /^Aljihu card, Verve/);
@@ -79,7 +78,7 @@ export const scenarios: Scenario[] = [
       await sendTransfer(user, { amountKobo: 1_850_000 });
       await submitCard(backend, user, { cardNumber: createCardNumber('challenge') });
       await openApp({ user });
-      await openCardsTab(page);
+      await openTab(page, 'Cards');
       await waitForText(page, 'Not added yet');
       await captureScreen('list-pending');
       await pressButton(page, /^Access Bank, Visa/);
@@ -106,7 +105,7 @@ export const scenarios: Scenario[] = [
     name: 'disputed',
     async run({ page, backend, openApp, captureScreen }) {
       await openApp({ user: (await createDisputedTransfer(backend)).user });
-      await openCardsTab(page);
+      await openTab(page, 'Cards');
       await pressButton(page, /^First Bank, Verve/);
       await waitForText(page, 'View case');
       await captureScreen('disputed', FULL_HEIGHT);
@@ -126,7 +125,7 @@ export const scenarios: Scenario[] = [
           };
         });
       });
-      await openCardsTab(page);
+      await openTab(page, 'Cards');
       await pressButton(page, /^First Bank, Verve/);
       await waitForText(page, 'This card has expired');
       await captureScreen('expired');

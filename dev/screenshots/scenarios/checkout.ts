@@ -1,7 +1,7 @@
 import { createUserWithCard } from '../../harness/builders/cards';
 import { createCheckoutRequest, makePayment } from '../../harness/builders/payments';
-import { pressButton, waitForText } from '../paymentSteps';
 import type { Scenario } from '../Scenario';
+import { openDeepLink, pressButton, waitForText } from '../steps';
 
 export const scenarios: Scenario[] = [
   {
@@ -15,10 +15,7 @@ export const scenarios: Scenario[] = [
         expectedText: string,
         stateName: string,
       ): Promise<void> {
-        await phone.evaluate(
-          ({ links }, url) => links.receiveUrl(url),
-          `aljihu://checkout/${checkoutId}`,
-        );
+        await openDeepLink(phone, `checkout/${checkoutId}`);
         await waitForText(page, expectedText);
         await captureScreen(stateName);
       }

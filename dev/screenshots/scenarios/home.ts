@@ -8,8 +8,8 @@ import {
   sendPendingTransfer,
   sendTransfer,
 } from '../../harness/builders/payments';
-import { pressButton, waitForText } from '../paymentSteps';
 import type { Scenario } from '../Scenario';
+import { disconnectNetwork, pressButton, waitForText } from '../steps';
 
 export const scenarios: Scenario[] = [
   {
@@ -26,7 +26,7 @@ export const scenarios: Scenario[] = [
       await captureScreen('home');
       await captureScreen('home-full', { height: 1250 });
       await pressButton(page, 'Hide balance');
-      await phone.evaluate((platform) => platform.network.setOnline(false));
+      await disconnectNetwork(phone);
       await waitForText(page, 'As of');
       await captureScreen('offline-hidden');
     },

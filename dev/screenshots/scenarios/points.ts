@@ -6,8 +6,8 @@ import {
   earnInvitePoints,
   redeemPoints,
 } from '../../harness/builders/payments';
-import { pressButton, waitForText } from '../paymentSteps';
 import type { Scenario } from '../Scenario';
+import { pressButton, waitForText } from '../steps';
 
 export const scenarios: Scenario[] = [
   {

@@ -1,7 +1,7 @@
 import { addCard, createUserWithCard } from '../../harness/builders/cards';
 import { createAccountNumber, createCardNumber } from '../../sandbox/testData';
-import { openTransferReview, pressButton, waitForText } from '../paymentSteps';
 import type { Scenario } from '../Scenario';
+import { openTransferReview, pressButton, waitForText } from '../steps';
 
 const PAY_LABEL = 'Pay ₦2,000.00';
 

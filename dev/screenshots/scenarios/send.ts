@@ -1,8 +1,14 @@
 import { createUserWithCard } from '../../harness/builders/cards';
 import { sendTransfer } from '../../harness/builders/payments';
 import { createAccountNumber, getHolderName } from '../../sandbox/testData';
-import { fillField, openTransferReview, pressButton, waitForText } from '../paymentSteps';
 import type { Scenario } from '../Scenario';
+import {
+  disconnectNetwork,
+  fillField,
+  openTransferReview,
+  pressButton,
+  waitForText,
+} from '../steps';
 
 export const scenarios: Scenario[] = [
   {
@@ -61,6 +67,21 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'GTBank');
       await waitForText(page, "This bank isn't responding");
       await captureScreen('bank-unavailable');
+      await pressButton(page, 'Back');
+      await waitForText(page, 'Keep editing');
+      await captureScreen('discard');
+    },
+  },
+  {
+    name: 'offline',
+    async run({ page, backend, openApp, captureScreen }) {
+      const phone = await openApp({ user: await createUserWithCard(backend) });
+      await openTransferReview(page, createAccountNumber());
+      await waitForText(page, 'You are sending');
+      await disconnectNetwork(phone);
+      await captureScreen('review-offline');
+      await pressButton(page, 'Back');
+      await captureScreen('form-offline');
     },
   },
   {

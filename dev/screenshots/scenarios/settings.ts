@@ -5,9 +5,10 @@ import {
   createUser,
 } from '../../harness/builders/access';
 import type { Scenario } from '../Scenario';
+import { openTab, pressButton, waitForText } from '../steps';
 
 async function openSetting(page: Page, name: string): Promise<void> {
-  await page.getByLabel('Settings', { exact: true }).click();
+  await openTab(page, 'Settings');
   await page.getByRole('button', { name }).click();
 }
 
@@ -23,8 +24,8 @@ export const scenarios: Scenario[] = [
     name: 'settings',
     async run({ page, backend, openApp, captureScreen }) {
       await openApp({ user: await createUser(backend) });
-      await page.getByLabel('Settings', { exact: true }).click();
-      await page.getByText('Account recovery').waitFor();
+      await openTab(page, 'Settings');
+      await waitForText(page, 'Account recovery');
       await captureScreen('settings', { height: 1250 });
 
       for (const [stateName, name] of Object.entries(SHEET_ROWS)) {
@@ -37,10 +38,10 @@ export const scenarios: Scenario[] = [
       }
 
       await openSetting(page, 'Notifications');
-      await page.getByText('Case updates').waitFor();
+      await waitForText(page, 'Case updates');
       await captureScreen('notifications');
 
-      await page.getByRole('button', { name: 'Back' }).click();
+      await pressButton(page, 'Back');
       await openSetting(page, 'Help');
       await page.getByText('What is the Rail?').click();
       await captureScreen('help', { height: 1300 });
@@ -51,14 +52,14 @@ export const scenarios: Scenario[] = [
     async run({ page, backend, openApp, captureScreen }) {
       const phone = await openApp({ user: await createUser(backend, { recoveryMethod: 'none' }) });
       await openSetting(page, 'Account recovery');
-      await page.getByText('Protect your account first').waitFor();
+      await waitForText(page, 'Protect your account first');
       await captureScreen('recovery-setup');
 
-      await page.getByRole('button', { name: 'Trusted contact' }).click();
+      await pressButton(page, /^Trusted contact/);
       await phone.evaluate(({ contacts }) => {
         contacts.result = { status: 'denied' };
       });
-      await page.getByText('Choose from contacts').click();
+      await pressButton(page, 'Choose from contacts');
       await page.getByLabel("Your contact's phone number").fill('0905 123 4567');
       await captureScreen('contact-setup');
     },
@@ -68,10 +69,10 @@ export const scenarios: Scenario[] = [
     async run({ page, backend, openApp, captureScreen }) {
       await openApp({ user: await createUser(backend, { recoveryMethod: 'contact' }) });
       await openSetting(page, 'Account recovery');
-      await page.getByText('Change your method').waitFor();
+      await waitForText(page, 'Change your method');
       await captureScreen('recovery-change');
 
-      await page.getByRole('button', { name: 'Recovery phrase' }).click();
+      await pressButton(page, /^Recovery phrase/);
       await captureScreen('phrase');
 
       await page.getByText("I've written them down").click();
@@ -85,16 +86,16 @@ export const scenarios: Scenario[] = [
       const user = await createUser(backend);
       await createPendingDevice(backend, user);
       await openApp({ user });
-      await page.getByText('Is this you signing in?').waitFor();
+      await waitForText(page, 'Is this you signing in?');
       await captureScreen('approval-request');
 
-      await page.getByRole('button', { name: 'Close' }).click();
+      await pressButton(page, 'Close');
       await openSetting(page, 'Devices');
-      await page.getByText('Your devices').waitFor();
+      await waitForText(page, 'Your devices');
       await captureScreen('devices');
 
-      await page.getByRole('button', { name: 'Remove Tecno Spark 20' }).click();
-      await page.getByText('Remove device').waitFor();
+      await pressButton(page, /^Remove Tecno Spark 20/);
+      await waitForText(page, 'Remove device');
       await captureScreen('remove-device');
     },
   },
@@ -103,12 +104,12 @@ export const scenarios: Scenario[] = [
     async run({ page, backend, openApp, captureScreen }) {
       await openApp({ user: await createRecoveredDevice(backend, await createUser(backend)) });
       await openSetting(page, 'Devices');
-      await page.getByText('Your devices').waitFor();
+      await waitForText(page, 'Your devices');
       await captureScreen('devices-restricted');
 
-      await page.getByRole('button', { name: 'Back' }).click();
+      await pressButton(page, 'Back');
       await openSetting(page, 'Account recovery');
-      await page.getByText('Change your method').waitFor();
+      await waitForText(page, 'Change your method');
       await captureScreen('recovery-restricted');
     },
   },

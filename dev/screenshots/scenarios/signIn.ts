@@ -3,20 +3,13 @@ import type { Backend } from '../../harness/Backend';
 import { createPhoneNumber, createUser, readLatestCode } from '../../harness/builders/access';
 import { createAgent, findCase } from '../../harness/builders/support';
 import type { Scenario } from '../Scenario';
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name }).click();
-}
-
-function fillField(page: Page, name: string, text: string): Promise<void> {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
+import { fillField, pressButton, waitForText } from '../steps';
 
 async function signIn(page: Page, backend: Backend, phoneNumber: string): Promise<void> {
   await pressButton(page, 'Continue with phone number');
   await fillField(page, 'Phone number', phoneNumber);
   await pressButton(page, 'Send code');
-  await page.getByText('Enter the 6-digit code').waitFor();
+  await waitForText(page, 'Enter the 6-digit code');
   await fillField(page, '6-digit code', await readLatestCode(backend, phoneNumber));
 }
 
@@ -26,7 +19,7 @@ export const scenarios: Scenario[] = [
     async run({ page, backend, openApp, captureScreen }) {
       const phone = await openApp();
       const phoneNumber = createPhoneNumber();
-      await page.getByText('All your cards').waitFor();
+      await waitForText(page, 'All your cards');
       await captureScreen('welcome');
 
       await pressButton(page, 'Continue with phone number');
@@ -37,19 +30,19 @@ export const scenarios: Scenario[] = [
       await fillField(page, 'Phone number', phoneNumber);
       await pressButton(page, 'Send code');
       await fillField(page, '6-digit code', '000000');
-      await page.getByText('Wrong or expired code').waitFor();
+      await waitForText(page, 'Wrong or expired code');
       await captureScreen('code-refused');
 
       const restoreRequests = await phone.evaluateHandle(({ firebase }) =>
         firebase.dropRequests('verifySignInCode'),
       );
       await fillField(page, '6-digit code', await readLatestCode(backend, phoneNumber));
-      await page.getByText('Your code is still valid').waitFor();
+      await waitForText(page, 'Your code is still valid');
       await captureScreen('code-unanswered');
 
       await restoreRequests.evaluate((restore) => restore());
       await pressButton(page, 'Try again');
-      await page.getByText('Choose your language').waitFor();
+      await waitForText(page, 'Choose your language');
       await captureScreen('first-run');
     },
   },
@@ -59,7 +52,7 @@ export const scenarios: Scenario[] = [
       const user = await createUser(backend);
       await openApp();
       await signIn(page, backend, user.phoneNumber);
-      await page.getByText('Waiting for approval').waitFor();
+      await waitForText(page, 'Waiting for approval');
       await captureScreen('pending');
 
       await pressButton(page, 'Ask support');
@@ -67,7 +60,7 @@ export const scenarios: Scenario[] = [
       await captureScreen('escalation');
 
       await pressButton(page, 'Send to support');
-      await page.getByText('Support has your request').waitFor();
+      await waitForText(page, 'Support has your request');
       await captureScreen('escalated');
 
       await pressButton(page, 'Use my recovery phrase');
@@ -84,7 +77,7 @@ export const scenarios: Scenario[] = [
       });
       await fillField(page, 'Your 12 words', '');
       await pressButton(page, 'Back');
-      await page.getByText('24-hour wait').waitFor();
+      await waitForText(page, '24-hour wait');
       await captureScreen('support-approved');
     },
   },
@@ -94,8 +87,8 @@ export const scenarios: Scenario[] = [
       const user = await createUser(backend, { recoveryMethod: 'contact' });
       await openApp();
       await signIn(page, backend, user.phoneNumber);
-      await pressButton(page, 'Use my trusted contact');
-      await page.getByText('Call them and ask for it').waitFor();
+      await pressButton(page, /^Use my trusted contact/);
+      await waitForText(page, 'Call them and ask for it');
       await captureScreen('contact-recovery');
 
       const { devices } = await user.client.listDevices({});
@@ -103,7 +96,7 @@ export const scenarios: Scenario[] = [
         await user.client.rejectDevice({ deviceId: id });
       }
       await pressButton(page, 'Back');
-      await page.getByText('This request was rejected').waitFor();
+      await waitForText(page, 'This request was rejected');
       await captureScreen('rejected');
     },
   },
@@ -113,7 +106,7 @@ export const scenarios: Scenario[] = [
       const user = await createUser(backend);
       await user.client.revokeDevice({ deviceId: user.deviceId });
       await openApp({ user });
-      await page.getByText("If you didn't expect this").waitFor();
+      await waitForText(page, "If you didn't expect this");
       await captureScreen('revoked');
 
       await pressButton(page, 'Lost your phone?');
@@ -126,13 +119,13 @@ export const scenarios: Scenario[] = [
       await captureScreen('account-lock-by-contact');
 
       await pressButton(page, 'Send code');
-      await page.getByText('Enter the 6-digit code').waitFor();
+      await waitForText(page, 'Enter the 6-digit code');
       await captureScreen('account-lock-code');
 
       await pressButton(page, 'Back');
       await pressButton(page, 'Recovery phrase');
       await pressButton(page, 'Lock my account');
-      await page.getByText('Your account is locked').waitFor();
+      await waitForText(page, 'Your account is locked');
       await captureScreen('account-locked');
     },
   },

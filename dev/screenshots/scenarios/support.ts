@@ -1,68 +1,54 @@
 import type { Page } from '@playwright/test';
-import { createUser, type TestUser } from '../../harness/builders/access';
+import { createUser } from '../../harness/builders/access';
 import { createUserWithCard } from '../../harness/builders/cards';
 import { buyAirtime, buyPower, sendTransfer } from '../../harness/builders/payments';
 import { createAgent, openDispute } from '../../harness/builders/support';
-import type { Scenario, ScenarioContext } from '../Scenario';
+import type { Scenario } from '../Scenario';
+import { disconnectNetwork, openDeepLink, openTab, pressButton, waitForText } from '../steps';
 
-const LONG_SCREEN = { height: 1200 };
-
-function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-async function openReceipt(
-  { openApp }: ScenarioContext,
-  user: TestUser,
-  transactionId: string,
-): ReturnType<ScenarioContext['openApp']> {
-  const phone = await openApp({ user });
-  await phone.evaluate(
-    (platform, url) => platform.links.receiveUrl(url),
-    `aljihu://receipt/${transactionId}`,
-  );
-  return phone;
-}
+const FULL_HEIGHT = { height: 1200 };
 
 async function openCaseList(page: Page): Promise<void> {
-  await page.getByLabel('Settings', { exact: true }).click();
-  await clickButton(page, 'Support cases');
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Support cases');
 }
 
 export const scenarios: Scenario[] = [
   {
     name: 'unauthorized',
-    async run(context) {
-      const { page, backend, captureScreen } = context;
+    async run({ page, backend, openApp, captureScreen }) {
       const user = await createUserWithCard(backend);
-      await openReceipt(context, user, (await sendTransfer(user)).id);
-      await clickButton(page, "I didn't make this");
-      await page.getByText('What happened?').waitFor();
+      const { id } = await sendTransfer(user);
+      const phone = await openApp({ user });
+      await openDeepLink(phone, `receipt/${id}`);
+      await pressButton(page, "I didn't make this");
+      await waitForText(page, 'What happened?');
       await captureScreen('form');
 
-      await clickButton(page, 'Open case and freeze card');
-      await page.getByText('Choose a reason').waitFor();
-      await captureScreen('form-error', LONG_SCREEN);
+      await pressButton(page, 'Open case and freeze card');
+      await waitForText(page, 'Choose a reason');
+      await captureScreen('form-error', FULL_HEIGHT);
 
       await page.getByLabel('My card or phone was lost or stolen').click();
-      await clickButton(page, 'Open case and freeze card');
-      await page.getByText('Your case is open').waitFor();
-      await captureScreen('case-open', LONG_SCREEN);
+      await pressButton(page, 'Open case and freeze card');
+      await waitForText(page, 'Your case is open');
+      await captureScreen('case-open', FULL_HEIGHT);
     },
   },
   {
     name: 'not-delivered',
-    async run(context) {
-      const { page, backend, captureScreen } = context;
+    async run({ page, backend, openApp, captureScreen }) {
       const user = await createUserWithCard(backend);
-      const phone = await openReceipt(context, user, (await buyPower(user)).id);
-      await clickButton(page, "It didn't arrive");
+      const { id } = await buyPower(user);
+      const phone = await openApp({ user });
+      await openDeepLink(phone, `receipt/${id}`);
+      await pressButton(page, "It didn't arrive");
       await page.getByLabel("The token is missing or doesn't work").click();
       await captureScreen('form-not-delivered');
 
       await phone.evaluate((platform) => void platform.firebase.dropRequests('openDispute'));
-      await clickButton(page, 'Open case');
-      await page.getByText("We couldn't reach Aljihu").waitFor();
+      await pressButton(page, 'Open case');
+      await waitForText(page, "We couldn't reach Aljihu");
       await captureScreen('form-send-failed');
     },
   },
@@ -88,7 +74,7 @@ export const scenarios: Scenario[] = [
 
       await openApp({ user });
       await openCaseList(page);
-      await page.getByText('Investigating').waitFor();
+      await waitForText(page, 'Investigating');
       await captureScreen('list');
 
       const labelsByState = {
@@ -97,10 +83,10 @@ export const scenarios: Scenario[] = [
         declined: /Declined/,
       };
       for (const [stateName, label] of Object.entries(labelsByState)) {
-        await clickButton(page, label);
-        await page.getByText('Your report').waitFor();
-        await captureScreen(`case-${stateName}`, LONG_SCREEN);
-        await clickButton(page, 'Back');
+        await pressButton(page, label);
+        await waitForText(page, 'Your report');
+        await captureScreen(`case-${stateName}`, FULL_HEIGHT);
+        await pressButton(page, 'Back');
       }
     },
   },
@@ -109,7 +95,7 @@ export const scenarios: Scenario[] = [
     async run({ page, backend, openApp, captureScreen }) {
       await openApp({ user: await createUser(backend) });
       await openCaseList(page);
-      await page.getByText('No cases').waitFor();
+      await waitForText(page, 'No cases');
       await captureScreen('list-empty');
     },
   },
@@ -124,8 +110,8 @@ export const scenarios: Scenario[] = [
       await page.getByRole('button', { name: 'Try again' }).waitFor();
       await captureScreen('list-error');
 
-      await phone.evaluate((platform) => platform.network.setOnline(false));
-      await page.getByText('This needs a connection').waitFor();
+      await disconnectNetwork(phone);
+      await waitForText(page, 'This needs a connection');
       await captureScreen('list-offline');
     },
   },

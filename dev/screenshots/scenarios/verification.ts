@@ -2,9 +2,8 @@ import type { Page } from '@playwright/test';
 import { createUser } from '../../harness/builders/access';
 import { submitVerification } from '../../harness/builders/cards';
 import { createBvn } from '../../sandbox/testData';
-import { openCardsTab } from '../cardSteps';
-import { fillField, pressButton, waitForText } from '../paymentSteps';
 import type { Scenario } from '../Scenario';
+import { fillField, openTab, pressButton, waitForText } from '../steps';
 
 async function enterBvn(page: Page, bvn: string): Promise<void> {
   await fillField(page, 'BVN (11 digits)', bvn);
@@ -22,7 +21,7 @@ export const scenarios: Scenario[] = [
     async run({ page, backend, openApp, captureScreen }) {
       const bvn = createBvn('pending');
       await openApp({ user: await createUser(backend) });
-      await openCardsTab(page);
+      await openTab(page, 'Cards');
       await pressButton(page, /^Get an Aljihu card/);
       await waitForText(page, 'Spend your Rail by card');
       await captureScreen('issue-card-unverified');

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
+import type { Phone } from './Scenario';
 
+/** Presses the last match, because a sheet's button follows the screen's in the document. */
 export function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).last().click();
 }
@@ -10,6 +12,19 @@ export function fillField(page: Page, name: string, text: string): Promise<void>
 
 export function waitForText(page: Page, text: string | RegExp): Promise<void> {
   return page.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+export function openTab(page: Page, name: string): Promise<void> {
+  return page.getByLabel(name, { exact: true }).click();
+}
+
+/** Opens `aljihu://<path>` in the running app. */
+export function openDeepLink(phone: Phone, path: string): Promise<void> {
+  return phone.evaluate(({ links }, url) => links.receiveUrl(url), `aljihu://${path}`);
+}
+
+export function disconnectNetwork(phone: Phone): Promise<void> {
+  return phone.evaluate(({ network }) => network.setOnline(false));
 }
 
 /** Goes from Home to the Review of a transfer to accountNumber at GTBank. */
