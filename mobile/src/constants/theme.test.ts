@@ -9,6 +9,7 @@ const TEXT_PAIRS = [
   ),
   ...TONES.flatMap((tone) => [tone, 'text', 'textSecondary'].map((text) => [text, `${tone}Fill`])),
   ['onPrimary', 'primary'],
+  ['onNavy', 'userBubble'],
   ['navy', 'green'],
 ];
 

@@ -23,6 +23,7 @@ const lightColors = {
   primary: '#0D1B3E',
   onPrimary: '#FFFFFF',
   accent: '#15803D',
+  userBubble: '#0D1B3E',
   success: '#15803D',
   successFill: '#F0FDF4',
   pending: '#B45309',
@@ -57,6 +58,7 @@ const darkColors: Record<ColorName, string> = {
   primary: '#10B981',
   onPrimary: '#0D1B3E',
   accent: '#4ADE80',
+  userBubble: '#1E3A8A',
   success: '#4ADE80',
   successFill: '#052E16',
   pending: '#FBBF24',
@@ -122,9 +124,6 @@ export const motion = { pressedScale: 0.965, fadeDurationMs: 300 };
 
 export const DISABLED_OPACITY = 0.45;
 
-/** Appended to a tone's colour, it gives the faint border that lifts a fill off the background. */
-export const TONE_BORDER_ALPHA = '33';
-
 /** Each weight is its own file, because Android does not apply fontWeight to a bundled font. */
 const fonts = {
   regular: 'Inter-Regular',
@@ -138,7 +137,6 @@ export const typography = {
     fontFamily: fonts.extraBold,
     fontSize: 32,
     lineHeight: 44,
-    letterSpacing: -0.8,
     fontVariant: ['tabular-nums'],
   },
   title: { fontFamily: fonts.extraBold, fontSize: 28, lineHeight: 38, letterSpacing: -0.6 },

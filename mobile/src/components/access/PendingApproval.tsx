@@ -85,6 +85,7 @@ export function PendingApproval({ request }: PendingApprovalProps): ReactNode {
           )}
           <ListRow
             icon="help-circle"
+            tone="teal"
             title={t('access.help.title')}
             onPress={() => navigation.navigate('Help')}
           />

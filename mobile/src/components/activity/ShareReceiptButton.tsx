@@ -48,14 +48,14 @@ export function ShareReceiptButton({
         <Row gap="sm" align="stretch">
           <Button
             label={t('activity.share.asImage')}
-            icon="image"
+            icon="share-social"
             style={styles.format}
             onPress={() => share.mutate('image')}
           />
           <Button
             label={t('activity.share.asText')}
-            icon="text"
-            variant="secondary"
+            icon="share-social-outline"
+            variant="text"
             style={styles.format}
             onPress={() => share.mutate('text')}
           />

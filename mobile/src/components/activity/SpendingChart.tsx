@@ -1,6 +1,6 @@
 import { formatNaira, type MonthSummary } from '@aljihu/contracts';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { radii, spacing } from '../../constants/theme';
 import { Column, Row, Text, useTheme } from '../ui';
@@ -18,6 +18,8 @@ const SEGMENT_GAP = 2;
 export function SpendingChart({ summary: { spending, spentKobo } }: SpendingChartProps): ReactNode {
   const { colors } = useTheme();
   const { getTypeLabel } = useTransactionText();
+  // At this width the card's edge cuts the fourth entry, which shows that the legend scrolls.
+  const minWidth = useWindowDimensions().width / 4;
   const segments = spending.map(({ type, totalKobo }, index) => ({
     type,
     totalKobo,
@@ -51,7 +53,7 @@ export function SpendingChart({ summary: { spending, spentKobo } }: SpendingChar
           contentContainerStyle={styles.legendContent}
         >
           {segments.map(({ type, totalKobo, color }) => (
-            <View key={type} accessible>
+            <View key={type} accessible style={[styles.legendEntry, { minWidth }]}>
               <Row gap="xs">
                 <View style={[styles.swatch, { backgroundColor: color }]} />
                 <Text variant="caption" color="textSecondary">
@@ -70,6 +72,7 @@ export function SpendingChart({ summary: { spending, spentKobo } }: SpendingChar
 const styles = StyleSheet.create({
   bar: { borderRadius: radii.round, overflow: 'hidden' },
   legend: { marginHorizontal: -spacing.lg },
-  legendContent: { gap: spacing.xl, paddingHorizontal: spacing.lg },
+  legendContent: { paddingLeft: spacing.lg },
+  legendEntry: { paddingRight: spacing.sm },
   swatch: { width: spacing.sm, height: spacing.sm, borderRadius: radii.round },
 });

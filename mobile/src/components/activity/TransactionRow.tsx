@@ -48,7 +48,7 @@ export const TransactionRow = memo(function TransactionRow({
       <IconCircle {...TYPE_APPEARANCE[type]} />
       <View style={styles.fill}>
         <Row gap="sm" align="flex-start" style={styles.line}>
-          <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
+          <Text variant="bodyStrong" style={styles.title}>
             {title}
           </Text>
           <Text

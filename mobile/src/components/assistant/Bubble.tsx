@@ -11,12 +11,10 @@ interface BubbleProps {
 const AVATAR_SIZE = 28;
 
 export function Bubble({ author, children }: BubbleProps): ReactNode {
-  const { colors, colorScheme } = useTheme();
+  const { colors } = useTheme();
   if (author === 'user') {
-    // Navy is close to the dark theme's surfaces, so there the border sets the bubble apart.
-    const borderColor = colorScheme === 'dark' ? colors.inputBorder : colors.navy;
     return (
-      <View style={[styles.bubble, styles.user, { backgroundColor: colors.navy, borderColor }]}>
+      <View style={[styles.bubble, styles.user, { backgroundColor: colors.userBubble }]}>
         {children}
       </View>
     );
@@ -43,9 +41,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
-    borderWidth: 1,
     borderRadius: radii.surface,
   },
   user: { alignSelf: 'flex-end', borderBottomRightRadius: spacing.xs },
-  assistant: { borderBottomLeftRadius: spacing.xs },
+  assistant: { borderWidth: 1, borderBottomLeftRadius: spacing.xs },
 });

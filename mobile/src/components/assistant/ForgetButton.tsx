@@ -22,7 +22,7 @@ export function ForgetButton({ item }: ForgetButtonProps): ReactNode {
     <Button
       label={t('assistant.hub.forget')}
       accessibilityLabel={t('assistant.hub.forgetItem', { title })}
-      variant="secondary"
+      variant="textSecondary"
       icon="trash-outline"
       isCompact
       requiresNetwork

@@ -2,8 +2,9 @@ import type { AssistantItem } from '@aljihu/contracts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme';
 import { useAppNavigation } from '../../navigation/routes';
-import { Button, Row, Surface } from '../ui';
+import { Button, Divider, Row, Surface } from '../ui';
 import { DraftCard } from './DraftCard';
 import { ForgetButton } from './ForgetButton';
 import { ItemSummary } from './ItemSummary';
@@ -22,6 +23,7 @@ export function HubItem({ item }: HubItemProps): ReactNode {
   return (
     <Surface>
       <ItemSummary item={item} />
+      <Divider />
       <Row gap="sm" justify="flex-end" style={styles.actions}>
         {item.kind === 'watch' && item.payload.type !== null && (
           <Button
@@ -42,5 +44,5 @@ export function HubItem({ item }: HubItemProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexWrap: 'wrap' },
+  actions: { flexWrap: 'wrap', margin: -spacing.md },
 });

@@ -20,9 +20,10 @@ export const BillerChips = memo(function BillerChips({
   const { t } = useTranslation();
   const selectedBiller = billers.find(({ slug }) => slug === selectedSlug);
 
+  const isLongList = billers.length > MAX_EXPANDED_BILLER_COUNT;
   return (
-    <ChipGroup>
-      {selectedBiller && billers.length > MAX_EXPANDED_BILLER_COUNT ? (
+    <ChipGroup isScrollable={!isLongList}>
+      {selectedBiller && isLongList ? (
         <Chip
           label={selectedBiller.name}
           accessibilityLabel={t('payments.bill.changeBiller', { name: selectedBiller.name })}

@@ -2,9 +2,9 @@ import type { BillKind, RepeatChip } from '@aljihu/contracts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOwnPhone } from '../../queries/home';
-import { ContactPicker } from '../access/ContactPicker';
+import { ContactPhoneField } from '../access/ContactPhoneField';
 import { FieldQuery } from '../payments/FieldQuery';
-import { Column, PhoneField, TextField } from '../ui';
+import { Column, TextField } from '../ui';
 import { CustomerShortcuts } from './CustomerShortcuts';
 import { ResolvedCustomer } from './ResolvedCustomer';
 import type { BillCustomer } from './useBillCustomer';
@@ -27,7 +27,11 @@ export function CustomerField({ kind, customer, recentPurchases }: CustomerField
   return (
     <Column gap="sm">
       {isPhoneBill ? (
-        <PhoneField label={t('activity.fields.phoneNumber')} {...fieldProps} />
+        <ContactPhoneField
+          label={t('activity.fields.phoneNumber')}
+          onPick={selectNumber}
+          {...fieldProps}
+        />
       ) : (
         <TextField
           label={t(`activity.fields.${kind === 'cable' ? 'smartcardNumber' : 'meterNumber'}`)}
@@ -49,7 +53,6 @@ export function CustomerField({ kind, customer, recentPurchases }: CustomerField
           selectPurchase={selectPurchase}
         />
       )}
-      {isPhoneBill && customer.customerId === null && <ContactPicker onPick={selectNumber} />}
     </Column>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDateFormats } from '../../i18n/useDateFormats';
 import { useAppNavigation } from '../../navigation/routes';
+import { TYPE_APPEARANCE } from '../activity/typeAppearance';
 import { ListGroup, ListRow, Notice, Text } from '../ui';
 import { CardDetailsRow } from './CardDetailsRow';
 import { CardTile } from './CardTile';
@@ -56,8 +57,7 @@ export function CardControls({ card, feeKobo }: CardControlsProps): ReactNode {
         <NicknameRow card={card} />
         {card.kind === 'issued' && (
           <ListRow
-            icon="wallet"
-            tone="info"
+            {...TYPE_APPEARANCE.top_up}
             title={t('cards.detail.addMoney')}
             subtitle={t('cards.detail.spendsFromRail')}
             onPress={() => navigation.navigate('TopUp')}

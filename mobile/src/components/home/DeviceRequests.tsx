@@ -15,7 +15,7 @@ export function DeviceRequests({ devices }: DeviceRequestsProps): ReactNode {
     <Notice
       key={id}
       tone="pending"
-      icon="phone-portrait"
+      icon="phone-portrait-outline"
       message={t('payments.home.deviceRequest', { name })}
       action={{
         label: t('payments.home.reviewDevice'),

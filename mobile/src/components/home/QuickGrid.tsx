@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radii, sizes, spacing, type Tone } from '../../constants/theme';
 import { useAppNavigation } from '../../navigation/routes';
 import { TYPE_APPEARANCE } from '../activity/typeAppearance';
-import { Icon, SpringPressable, Text, useTheme, type IconName } from '../ui';
+import { Icon, SpringPressable, Text, useTheme, useToneStyle, type IconName } from '../ui';
 
 interface QuickGridProps {
   isScanPayEnabled: boolean;
@@ -24,27 +24,27 @@ interface TileProps {
 const MAX_THREE_COLUMN_FONT_SCALE = 1.2;
 
 function Tile({ label, icon, tone, badge, onPress }: TileProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, colorScheme } = useTheme();
+  const toneStyle = useToneStyle(tone);
   const { fontScale } = useWindowDimensions();
   const flexBasis = fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '45%' : '30%';
+  const surfaceStyle = { backgroundColor: colors.surface, borderColor: colors.divider };
   return (
     <SpringPressable
       accessibilityLabel={badge ? `${label}, ${badge}` : label}
       disabled={badge !== undefined}
       onPress={onPress}
-      style={[
-        styles.tile,
-        { flexBasis, backgroundColor: colors[`${tone}Fill`], borderColor: colors.divider },
-      ]}
+      // Six saturated dark fills would outweigh the balance card.
+      style={[styles.tile, toneStyle, colorScheme === 'dark' && surfaceStyle, { flexBasis }]}
     >
-      <Icon name={icon} color={tone} size={sizes.iconLarge} />
+      <View style={[styles.icon, { backgroundColor: badge ? colors.divider : colors[tone] }]}>
+        <Icon name={icon} color={badge ? 'textSecondary' : 'surface'} />
+      </View>
       <Text variant="label" color={badge ? 'textSecondary' : 'text'} align="center">
         {label}
       </Text>
       {badge !== undefined && (
-        <View
-          style={[styles.badge, { backgroundColor: colors.surface, borderColor: colors.divider }]}
-        >
+        <View style={[styles.badge, surfaceStyle]}>
           <Text variant="badge" color="textSecondary" align="center" maxFontSizeMultiplier={1.5}>
             {badge}
           </Text>
@@ -88,11 +88,17 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.lg,
+    gap: spacing.xs,
+    paddingVertical: spacing.md,
     paddingHorizontal: spacing.xs,
-    borderWidth: 1,
     borderRadius: radii.tile,
+  },
+  icon: {
+    width: sizes.rowIcon,
+    height: sizes.rowIcon,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
   },
   badge: {
     position: 'absolute',

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing } from '../../constants/theme';
-import { Icon, Row, Text, useTheme } from '../ui';
+import { Icon, Row, Text, useToneStyle } from '../ui';
 
 interface ResolvedPayeeProps {
   name: string;
@@ -10,13 +10,9 @@ interface ResolvedPayeeProps {
 
 /** The name that the bank or biller holds for the entered number. */
 export function ResolvedPayee({ name, details }: ResolvedPayeeProps): ReactNode {
-  const { colors } = useTheme();
+  const toneStyle = useToneStyle('success');
   return (
-    <Row
-      accessible
-      aria-live="polite"
-      style={[styles.row, { backgroundColor: colors.successFill }]}
-    >
+    <Row accessible aria-live="polite" style={[styles.row, toneStyle]}>
       <Icon name="checkmark-circle" color="success" size={sizes.iconLarge} />
       <View style={styles.text}>
         <Text variant="bodyStrong" color="success">

@@ -8,7 +8,7 @@ import { EventTimeline } from '../activity/EventTimeline';
 import { PowerToken } from '../activity/PowerToken';
 import { STATUS_APPEARANCE } from '../activity/statusAppearance';
 import { useTransactionText } from '../activity/useTransactionText';
-import { Badge, Column, PermissionNotice, Section, Surface } from '../ui';
+import { Badge, Column, PermissionNotice, Section } from '../ui';
 import { ResultActions } from './ResultActions';
 import { ResultLayout } from './ResultLayout';
 
@@ -53,9 +53,7 @@ export function TransactionResult({ initialTransaction }: TransactionResultProps
           onPress: () => navigation.navigate('Receipt', { transactionId: id }),
         }}
       >
-        <Surface>
-          <EventTimeline transaction={transaction} />
-        </Surface>
+        <EventTimeline transaction={transaction} />
       </Section>
       {isWaiting && notificationPermission.status === 'denied' && (
         <PermissionNotice permission="notifications" />

@@ -30,7 +30,7 @@ export function PayeeCard({ payment }: PayeeCardProps): ReactNode {
   return (
     <Surface>
       <Row accessible>
-        {type === 'transfer' ? (
+        {type === 'transfer' || type === 'checkout' ? (
           <Avatar name={name} size={sizes.touchTarget} />
         ) : (
           <IconCircle {...TYPE_APPEARANCE[type]} size={sizes.touchTarget} />

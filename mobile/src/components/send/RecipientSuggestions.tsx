@@ -12,7 +12,7 @@ interface RecipientSuggestionsProps {
   onSelect: (recipient: Recipient) => void;
 }
 
-const SUGGESTION_WIDTH = 84;
+const SUGGESTION_WIDTH = 80;
 
 export const RecipientSuggestions = memo(function RecipientSuggestions({
   recipients,
@@ -47,7 +47,7 @@ export const RecipientSuggestions = memo(function RecipientSuggestions({
             style={[styles.suggestion, { width: SUGGESTION_WIDTH * fontScale }]}
           >
             <Avatar name={recipient.accountName} size={sizes.button} />
-            <Text variant="badge" align="center" numberOfLines={2} style={styles.name}>
+            <Text variant="label" align="center" numberOfLines={2} style={styles.name}>
               {recipient.accountName}
             </Text>
             <Text variant="caption" color="textSecondary" align="center" numberOfLines={2}>

@@ -28,7 +28,7 @@ export function CaseHeadline({ dispute, transaction }: DisputeEntry): ReactNode 
       </Column>
       {latestMessage ? (
         <Notice
-          icon="chatbubble-ellipses-outline"
+          icon="chatbubble-ellipses"
           title={t('support.case.supportMessage')}
           message={latestMessage}
         />

@@ -9,8 +9,8 @@ interface DisputeActionsProps {
 }
 
 const KIND_APPEARANCE = {
-  unauthorized: { icon: 'alert-circle-outline', tone: 'error' },
-  not_delivered: { icon: 'help-circle-outline', tone: 'pending' },
+  unauthorized: { icon: 'alert-circle', tone: 'error' },
+  not_delivered: { icon: 'help-circle', tone: 'pending' },
 } as const;
 
 /** A receipt's links to the dispute form, or to the case that the Transaction already has. */
@@ -24,7 +24,7 @@ export function DisputeActions({ transaction }: DisputeActionsProps): ReactNode 
     return (
       <ListGroup>
         <ListRow
-          icon="flag-outline"
+          icon="flag"
           tone="pending"
           title={t('support.actions.viewCase')}
           subtitle={t('support.actions.reported')}

@@ -82,7 +82,7 @@ export function DisputeForm({ transaction, kind, onOpened }: DisputeFormProps): 
       </ListGroup>
       {cardToFreeze ? (
         <Notice
-          icon="snow-outline"
+          icon="snow"
           title={t('support.form.freezeTitle', { card: formatCardLabel(cardToFreeze) })}
           message={t('support.form.freezeMessage')}
         />

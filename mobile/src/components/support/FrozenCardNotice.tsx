@@ -37,7 +37,7 @@ export function FrozenCardNotice({ caseId, caseCard }: FrozenCardNoticeProps): R
   return (
     <Notice
       tone="pending"
-      icon="snow-outline"
+      icon="snow"
       title={t('support.card.frozenTitle', { card: formatCardLabel(card) })}
       message={getMessage()}
       action={isBlocked ? undefined : { label: t('support.card.open'), onPress: openCard }}

@@ -4,7 +4,7 @@ import { radii, spacing, typography, type Tone } from '../../constants/theme';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
-import { useTheme } from './useTheme';
+import { useToneStyle } from './useToneStyle';
 
 interface BadgeProps {
   label: string;
@@ -13,9 +13,9 @@ interface BadgeProps {
 }
 
 export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode {
-  const { colors } = useTheme();
+  const toneStyle = useToneStyle(tone);
   return (
-    <Row gap="xs" style={[styles.badge, { backgroundColor: colors[`${tone}Fill`] }]}>
+    <Row gap="xs" style={[styles.badge, toneStyle]}>
       {icon && <Icon name={icon} color={tone} size={typography.caption.fontSize} />}
       <Text variant="badge" color={tone} style={styles.label}>
         {label}
@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
   badge: {
     maxWidth: '100%',
     paddingHorizontal: spacing.sm,
-    paddingVertical: 2,
+    paddingVertical: 1,
     borderRadius: radii.tile,
   },
   label: { flexShrink: 1 },

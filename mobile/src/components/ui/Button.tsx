@@ -7,7 +7,8 @@ import { Text } from './Text';
 import { useIsDisabled, type DisablingProps } from './useIsDisabled';
 import { useTheme } from './useTheme';
 
-type ButtonVariant = 'primary' | 'secondary' | 'text' | 'danger' | 'onNavy' | 'textOnNavy';
+type ButtonVariant =
+  'primary' | 'secondary' | 'text' | 'textSecondary' | 'danger' | 'onNavy' | 'textOnNavy';
 
 interface ButtonProps extends DisablingProps {
   label: string;
@@ -29,6 +30,7 @@ const VARIANT_COLORS: Record<
   primary: { content: 'onPrimary', fill: 'primary' },
   secondary: { content: 'text', fill: 'surface', border: 'divider' },
   text: { content: 'accent' },
+  textSecondary: { content: 'textSecondary' },
   danger: { content: 'error', fill: 'errorFill' },
   onNavy: { content: 'navy', fill: 'green' },
   textOnNavy: { content: 'onNavy' },
@@ -81,6 +83,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
+    minWidth: sizes.touchTarget,
     minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',

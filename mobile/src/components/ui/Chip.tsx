@@ -52,7 +52,11 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { maxWidth: '100%', paddingVertical: (sizes.touchTarget - sizes.chip) / 2 },
+  touchTarget: {
+    minWidth: sizes.touchTarget,
+    maxWidth: '100%',
+    paddingVertical: (sizes.touchTarget - sizes.chip) / 2,
+  },
   chip: {
     minHeight: sizes.chip,
     paddingHorizontal: spacing.md,

@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxl,
   },
-  action: { marginTop: spacing.sm, paddingHorizontal: spacing.xxl },
+  action: { minWidth: '60%', marginTop: spacing.sm, paddingHorizontal: spacing.xxl },
 });

@@ -1,12 +1,12 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing, TONE_BORDER_ALPHA } from '../../constants/theme';
+import { radii, spacing } from '../../constants/theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
 import { STATUS_ICONS, type StatusTone } from './statusIcons';
 import { Text } from './Text';
-import { useTheme } from './useTheme';
+import { useToneStyle } from './useToneStyle';
 
 interface NoticeProps {
   message: string;
@@ -23,16 +23,9 @@ export function Notice({
   icon = STATUS_ICONS[tone],
   action,
 }: NoticeProps): ReactNode {
-  const { colors } = useTheme();
+  const toneStyle = useToneStyle(tone);
   return (
-    <Row
-      align="flex-start"
-      gap="sm"
-      style={[
-        styles.notice,
-        { backgroundColor: colors[`${tone}Fill`], borderColor: colors[tone] + TONE_BORDER_ALPHA },
-      ]}
-    >
+    <Row align="flex-start" gap="sm" style={[styles.notice, toneStyle]}>
       <Icon name={icon} color={tone} />
       <Column gap="sm" style={styles.content}>
         <View
@@ -54,12 +47,7 @@ export function Notice({
 }
 
 const styles = StyleSheet.create({
-  notice: {
-    alignSelf: 'stretch',
-    padding: spacing.md,
-    borderWidth: 1,
-    borderRadius: radii.control,
-  },
+  notice: { alignSelf: 'stretch', padding: spacing.md, borderRadius: radii.control },
   content: { flex: 1 },
-  action: { alignSelf: 'flex-start' },
+  action: { alignSelf: 'flex-start', paddingHorizontal: spacing.xl },
 });

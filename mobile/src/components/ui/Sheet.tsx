@@ -159,5 +159,5 @@ const styles = StyleSheet.create({
   },
   content: { paddingHorizontal: spacing.screen },
   header: { marginRight: -spacing.md, marginBottom: -spacing.sm },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Switch } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
+import { sizes } from '../../constants/theme';
 import { RowContent, type RowContentProps } from './RowContent';
 import { useIsDisabled, type DisablingProps } from './useIsDisabled';
 import { useTheme } from './useTheme';
@@ -14,15 +15,29 @@ export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps)
   const isDisabled = useIsDisabled(rowProps);
   return (
     <RowContent {...rowProps}>
-      <Switch
-        accessibilityLabel={rowProps.title}
-        value={value}
-        disabled={isDisabled}
-        onValueChange={onValueChange}
-        thumbColor={colors.onNavy}
-        trackColor={{ false: colors.inputBorder, true: colors.green }}
-        ios_backgroundColor={colors.inputBorder}
-      />
+      <View style={styles.touchTarget}>
+        {/* The native switch is about 30 points high. This extends it to a full touch target. */}
+        <Pressable
+          accessible={false}
+          focusable={false}
+          disabled={isDisabled}
+          onPress={() => onValueChange(!value)}
+          style={StyleSheet.absoluteFill}
+        />
+        <Switch
+          accessibilityLabel={rowProps.title}
+          value={value}
+          disabled={isDisabled}
+          onValueChange={onValueChange}
+          thumbColor={colors.onNavy}
+          trackColor={{ false: colors.inputBorder, true: colors.green }}
+          ios_backgroundColor={colors.inputBorder}
+        />
+      </View>
     </RowContent>
   );
 }
+
+const styles = StyleSheet.create({
+  touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+});

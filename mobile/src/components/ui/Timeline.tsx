@@ -4,13 +4,14 @@ import { spacing } from '../../constants/theme';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { STATUS_ICONS, type StatusTone } from './statusIcons';
+import { Surface } from './Surface';
 import { Text } from './Text';
 import { useTheme } from './useTheme';
 
 export interface TimelineStep {
   title: string;
-  /** The time of the step. */
-  caption: string;
+  /** A step that has not happened yet has no time. */
+  time?: string;
   message?: string | null;
   tone: StatusTone;
 }
@@ -23,8 +24,8 @@ interface TimelineProps {
 export function Timeline({ steps }: TimelineProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <View>
-      {steps.map(({ title, caption, message, tone }, index) => {
+    <Surface style={styles.surface}>
+      {steps.map(({ title, time, message, tone }, index) => {
         const hasNextStep = index < steps.length - 1;
         return (
           <Row key={index} accessible align="stretch">
@@ -37,18 +38,21 @@ export function Timeline({ steps }: TimelineProps): ReactNode {
             <View style={[styles.text, hasNextStep && styles.beforeNextStep]}>
               <Text variant="bodyStrong">{title}</Text>
               {Boolean(message) && <Text variant="detail">{message}</Text>}
-              <Text variant="caption" color="textSecondary">
-                {caption}
-              </Text>
+              {time !== undefined && (
+                <Text variant="caption" color="textSecondary">
+                  {time}
+                </Text>
+              )}
             </View>
           </Row>
         );
       })}
-    </View>
+    </Surface>
   );
 }
 
 const styles = StyleSheet.create({
+  surface: { gap: 0 },
   connector: { flex: 1, width: 2, marginBottom: spacing.xs },
   text: { flex: 1 },
   beforeNextStep: { paddingBottom: spacing.lg },

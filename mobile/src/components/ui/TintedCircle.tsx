@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, type Tone } from '../../constants/theme';
-import { useTheme } from './useTheme';
+import { useToneStyle } from './useToneStyle';
 
 interface TintedCircleProps {
   tone: Tone;
@@ -10,12 +10,9 @@ interface TintedCircleProps {
 }
 
 export function TintedCircle({ tone, size, children }: TintedCircleProps): ReactNode {
-  const { colors } = useTheme();
+  const toneStyle = useToneStyle(tone);
   return (
-    <View
-      aria-hidden
-      style={[styles.circle, { width: size, height: size, backgroundColor: colors[`${tone}Fill`] }]}
-    >
+    <View aria-hidden style={[styles.circle, toneStyle, { width: size, height: size }]}>
       {children}
     </View>
   );

@@ -1,15 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Column,
-  ListGroup,
-  ListRow,
-  Screen,
-  Section,
-  StatusMark,
-  Text,
-} from '../../components/ui';
+import { Button, ListGroup, ListRow, OutcomeMessage, Screen, Section } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function AccountLockedScreen({ navigation }: ScreenProps<'AccountLocked'>): ReactNode {
@@ -19,15 +10,12 @@ export function AccountLockedScreen({ navigation }: ScreenProps<'AccountLocked'>
       title={t('access.lock.title')}
       footer={<Button label={t('common.done')} onPress={() => navigation.popToTop()} />}
     >
-      <Column align="center" gap="sm">
-        <StatusMark tone="success" icon="shield-checkmark" />
-        <Text variant="headline" align="center" accessibilityRole="header">
-          {t('access.locked.heading')}
-        </Text>
-        <Text color="textSecondary" align="center">
-          {t('access.locked.message')}
-        </Text>
-      </Column>
+      <OutcomeMessage
+        tone="success"
+        icon="shield-checkmark"
+        title={t('access.locked.heading')}
+        message={t('access.locked.message')}
+      />
       <Section title={t('access.locked.nextSteps')}>
         <ListGroup>
           <ListRow icon="cellular" tone="info" title={t('access.locked.replaceSim')} />

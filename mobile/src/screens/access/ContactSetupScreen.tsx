@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ContactPicker } from '../../components/access/ContactPicker';
+import { ContactPhoneField } from '../../components/access/ContactPhoneField';
 import { usePhoneField } from '../../components/access/useParsedField';
 import { useSaveRecoveryMethod } from '../../components/access/useSaveRecoveryMethod';
-import { Button, ErrorNotice, Introduction, PhoneField, Screen } from '../../components/ui';
+import { Button, ErrorNotice, Introduction, Screen } from '../../components/ui';
 import { useProfile } from '../../queries/profile';
 
 export function ContactSetupScreen(): ReactNode {
@@ -32,14 +32,14 @@ export function ContactSetupScreen(): ReactNode {
       }
     >
       <Introduction heading={t('access.contact.heading')} message={t('access.contact.message')} />
-      <PhoneField
+      <ContactPhoneField
         label={t('access.contact.phone')}
         hint={t('access.contact.hint')}
         autoComplete="off"
+        onPick={fieldProps.onChangeText}
         {...fieldProps}
       />
       <ErrorNotice error={saving.error} />
-      <ContactPicker onPick={fieldProps.onChangeText} />
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import { ReceiptDetails } from '../../components/activity/ReceiptDetails';
 import { ReceiptSummary } from '../../components/activity/ReceiptSummary';
 import { ShareReceiptButton } from '../../components/activity/ShareReceiptButton';
 import { DisputeActions } from '../../components/support/DisputeActions';
-import { QueryState, Screen, Section, Surface } from '../../components/ui';
+import { QueryState, Screen, Section } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
 import { useTransaction } from '../../queries/transactions';
 
@@ -36,9 +36,7 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactNode {
             <PowerToken transaction={transaction} />
             <ReceiptDetails transaction={transaction} />
             <Section title={t('activity.receipt.timeline')}>
-              <Surface>
-                <EventTimeline transaction={transaction} />
-              </Surface>
+              <EventTimeline transaction={transaction} />
             </Section>
             <DisputeActions transaction={transaction} />
           </>

@@ -9,7 +9,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { hasErrorCode } from '../../services/hasErrorCode';
 
 /** Opens from a reminder's notification, with a fresh draft or the question that it needs. */
-export function ReminderScreen({ route }: ScreenProps<'Reminder'>): ReactNode {
+export function ReminderScreen({ navigation, route }: ScreenProps<'Reminder'>): ReactNode {
   const { t } = useTranslation();
   const conversation = useConversation(route.params);
   useRefetchItemsOnFocus();
@@ -22,6 +22,10 @@ export function ReminderScreen({ route }: ScreenProps<'Reminder'>): ReactNode {
           tone="neutral"
           title={t('assistant.reminder.missingTitle')}
           message={t('assistant.reminder.missingMessage')}
+          action={{
+            label: t('common.close'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Assistant' }),
+          }}
         />
       </Screen>
     );

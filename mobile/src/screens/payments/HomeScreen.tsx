@@ -12,7 +12,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useHomeSummary } from '../../queries/home';
 import { useIsOnline } from '../../store/deviceStatusStore';
 
-const BALANCE_CARD_HEIGHT = 172;
+const BALANCE_CARD_HEIGHT = 181;
 
 /** A verified name arrives in capitals, which a greeting should not repeat. */
 function formatFirstName(name: string): string {

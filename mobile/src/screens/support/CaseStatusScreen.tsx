@@ -35,7 +35,7 @@ export function CaseStatusScreen({ route, navigation }: ScreenProps<'CaseStatus'
               <ListGroup>
                 <ListRow
                   icon="phone-portrait-outline"
-                  tone="violet"
+                  tone="info"
                   title={t('support.devices.title')}
                   subtitle={t('support.devices.subtitle')}
                   onPress={() => navigation.navigate('Devices')}

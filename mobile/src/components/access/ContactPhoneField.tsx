@@ -1,11 +1,20 @@
 import { formatPhoneNumber, parsePhoneNumber } from '@aljihu/contracts';
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ContactPickerResult } from '../../platform/Platform';
 import { usePlatform } from '../../platform/usePlatform';
-import { Button, ListGroup, ListRow, Notice, PermissionNotice, Sheet, useToast } from '../ui';
+import {
+  IconButton,
+  ListGroup,
+  ListRow,
+  Notice,
+  PermissionNotice,
+  PhoneField,
+  Sheet,
+  useToast,
+} from '../ui';
 
-interface ContactPickerProps {
+interface ContactPhoneFieldProps extends ComponentProps<typeof PhoneField> {
   /** Receives a Nigerian mobile number, formatted for a PhoneField. */
   onPick: (phoneText: string) => void;
 }
@@ -17,8 +26,8 @@ function listMobileNumbers(phoneTexts: string[]): string[] {
   return [...new Set(numbers)];
 }
 
-/** Opens the system's contact picker, and asks which number when the contact has several. */
-export function ContactPicker({ onPick }: ContactPickerProps): ReactNode {
+/** A PhoneField with the system's contact picker. It asks which number if the contact has several. */
+export function ContactPhoneField({ onPick, ...fieldProps }: ContactPhoneFieldProps): ReactNode {
   const { t } = useTranslation();
   const { contacts } = usePlatform();
   const { showError } = useToast();
@@ -43,11 +52,16 @@ export function ContactPicker({ onPick }: ContactPickerProps): ReactNode {
 
   return (
     <>
-      <Button
-        label={t('access.contact.pick')}
-        variant="secondary"
-        icon="person-add-outline"
-        onPress={() => contacts.pickContact().then(handleResult, showError)}
+      <PhoneField
+        {...fieldProps}
+        trailing={
+          <IconButton
+            icon="people"
+            color="accent"
+            label={t('access.contact.pick')}
+            onPress={() => contacts.pickContact().then(handleResult, showError)}
+          />
+        }
       />
       {result?.status === 'denied' && <PermissionNotice permission="contacts" />}
       {contact && numbers.length === 0 && (
