@@ -60,7 +60,8 @@ test('acceptance 6: power has a Live Activity, a token and a repeat chip', async
 
   await fillPowerForm(meterNumber, '1000');
   await reviewAndConfirm();
-  await waitFor(() => expect(events[0]).toMatchObject({ type: 'start', title: 'Power: Pending' }));
+  await screen.findByText(/is on its way to/);
+  expect(events[0]).toMatchObject({ type: 'start', title: 'Power: Pending' });
 
   await backend.sandbox.settleOperation(meterNumber);
   await waitFor(() =>

@@ -15,7 +15,8 @@ jest.mock(
 // The library's BottomSheetModal mock renders its children even when the sheet is closed.
 jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-  ...jest.requireActual('./fakeBottomSheet'),
+  BottomSheetModal: jest.requireActual('./fakeBottomSheet').BottomSheetModal,
+  BottomSheetModalProvider: jest.requireActual('./fakeBottomSheet').BottomSheetModalProvider,
 }));
 
 // FlashList renders rows only after it has measured its viewport.
@@ -23,5 +24,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
   measureParentSize: () => ({ x: 0, y: 0, width: 360, height: 900 }),
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 360, height: 900 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 360, height: 64 }),
+  // A full page must exceed 1.5 viewports, or onEndReached races a press on "Show more".
+  measureItemLayout: () => ({ x: 0, y: 0, width: 360, height: 72 }),
 }));
