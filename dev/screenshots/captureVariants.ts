@@ -63,6 +63,8 @@ export async function captureVariants(
   options: ScreenshotOptions & CaptureOptions,
 ): Promise<{ path: string; clippedTexts: string[] }[]> {
   await mkdir(dirname(pathPrefix), { recursive: true });
+  // A sheet that is still opening would keep the position that it measured before the resize.
+  await page.evaluate(waitForStableLayout, MAX_LAYOUT_FRAME_COUNT);
   const images = [];
   let previous = DEFAULT_VARIANT;
   for (const variant of listVariants(options)) {

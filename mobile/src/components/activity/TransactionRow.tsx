@@ -5,7 +5,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useDateFormats } from '../../i18n/useDateFormats';
 import { useAppNavigation } from '../../navigation/routes';
-import { IconCircle, Row, Text, useTheme } from '../ui';
+import { IconCircle, Row, Text, useIsLargeText, useTheme } from '../ui';
 import { StatusBadge } from './StatusBadge';
 import { TYPE_APPEARANCE } from './typeAppearance';
 import { useTransactionText } from './useTransactionText';
@@ -25,6 +25,7 @@ export const TransactionRow = memo(function TransactionRow({
   const navigation = useAppNavigation();
   const { formatShortDate, formatTime } = useDateFormats();
   const text = useTransactionText();
+  const isLargeText = useIsLargeText();
 
   const { id, type, status, totalKobo, createdAt, isTokenPending } = transaction;
   const title = text.getTitle(transaction);
@@ -48,7 +49,7 @@ export const TransactionRow = memo(function TransactionRow({
       <IconCircle {...TYPE_APPEARANCE[type]} />
       <View style={styles.fill}>
         <Row gap="sm" align="flex-start" style={styles.line}>
-          <Text variant="bodyStrong" style={styles.title}>
+          <Text variant="bodyStrong" style={[styles.title, isLargeText && styles.fullWidth]}>
             {title}
           </Text>
           <Text
@@ -87,5 +88,6 @@ const styles = StyleSheet.create({
   // Large text moves the amount and the badge to lines of their own.
   line: { flexWrap: 'wrap', rowGap: 2 },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: '35%' },
+  fullWidth: { flexBasis: '100%' },
   unpaid: { textDecorationLine: 'line-through' },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes } from '../../constants/theme';
 import { useIsOnline } from '../../store/deviceStatusStore';
-import { IconButton, Row, TextField } from '../ui';
+import { IconButton, Row, TextField, useIsLargeText } from '../ui';
 import type { Conversation } from './useConversation';
 
 interface MessageComposerProps {
@@ -14,6 +14,7 @@ interface MessageComposerProps {
 export function MessageComposer({ conversation }: MessageComposerProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   const [text, setText] = useState('');
   const message = text.trim();
   const error = getMessageError();
@@ -50,7 +51,7 @@ export function MessageComposer({ conversation }: MessageComposerProps): ReactNo
           returnKeyType="send"
           submitBehavior="submit"
           onSubmitEditing={sendMessage}
-          style={[styles.input, text === '' && styles.emptyInput]}
+          style={[styles.input, text === '' && !isLargeText && styles.emptyInput]}
         />
       </View>
       <IconButton
@@ -67,6 +68,6 @@ export function MessageComposer({ conversation }: MessageComposerProps): ReactNo
 
 const styles = StyleSheet.create({
   field: { flex: 1 },
-  input: { minHeight: sizes.input, maxHeight: sizes.input * 2.5 },
+  input: { minHeight: sizes.input, maxHeight: sizes.input * 2.5, paddingVertical: 14 },
   emptyInput: { height: sizes.input },
 });

@@ -46,7 +46,7 @@ export const PlanList = memo(function PlanList({
             accessibilityLabel={[plan.name, formatNaira(plan.amountKobo), describePlan(plan)].join(
               ', ',
             )}
-            trailing={<Text variant="bodyStrong">{formatNaira(plan.amountKobo)}</Text>}
+            value={<Text variant="bodyStrong">{formatNaira(plan.amountKobo)}</Text>}
             isSelected={plan === selectedPlan}
             onPress={() => handleSelect(plan.planId)}
           />

@@ -41,7 +41,7 @@ export function CardFace({
             strokeOpacity={0.35}
           />
         </Svg>
-        <Text variant="headline" color="onNavy" style={styles.number}>
+        <Text variant="headline" color="onNavy" maxFontSizeMultiplier={1.5} style={styles.number}>
           {`${MASKED_GROUP} ${last4}`}
         </Text>
       </Row>

@@ -29,7 +29,7 @@ export function IssuedCardSection({ cards }: IssuedCardSectionProps): ReactNode 
         <ListRow
           icon="radio"
           title={t('cards.list.contactless')}
-          trailing={<Badge label={t('cards.list.comingSoon')} />}
+          value={<Badge label={t('cards.list.comingSoon')} />}
         />
       </ListGroup>
     </Section>

@@ -53,7 +53,7 @@ export function BalanceCard({ balances, cachedAt }: BalanceCardProps): ReactNode
         </View>
       </Row>
       {isHidden ? (
-        <Text variant="amount" color="onNavy" aria-hidden>
+        <Text variant="amount" color="onNavy" numberOfLines={1} adjustsFontSizeToFit aria-hidden>
           {HIDDEN_AMOUNT}
         </Text>
       ) : (

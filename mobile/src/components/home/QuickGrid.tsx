@@ -1,11 +1,19 @@
 import { BILL_KINDS } from '@aljihu/contracts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing, type Tone } from '../../constants/theme';
 import { useAppNavigation } from '../../navigation/routes';
 import { TYPE_APPEARANCE } from '../activity/typeAppearance';
-import { Icon, SpringPressable, Text, useTheme, useToneStyle, type IconName } from '../ui';
+import {
+  Icon,
+  SpringPressable,
+  Text,
+  useIsLargeText,
+  useTheme,
+  useToneStyle,
+  type IconName,
+} from '../ui';
 
 interface QuickGridProps {
   isScanPayEnabled: boolean;
@@ -20,14 +28,10 @@ interface TileProps {
   onPress: () => void;
 }
 
-/** Above this font scale a label no longer fits a third of the screen. */
-const MAX_THREE_COLUMN_FONT_SCALE = 1.2;
-
 function Tile({ label, icon, tone, badge, onPress }: TileProps): ReactNode {
   const { colors, colorScheme } = useTheme();
   const toneStyle = useToneStyle(tone);
-  const { fontScale } = useWindowDimensions();
-  const flexBasis = fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '45%' : '30%';
+  const flexBasis = useIsLargeText() ? '45%' : '30%';
   const surfaceStyle = { backgroundColor: colors.surface, borderColor: colors.divider };
   return (
     <SpringPressable

@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable } from 'react-native';
 import { sizes } from '../../constants/theme';
 import { Icon } from './Icon';
 import { RowContent, type RowContentProps } from './RowContent';
-import { Text } from './Text';
 import { useIsDisabled, type DisablingProps } from './useIsDisabled';
 import { useTheme } from './useTheme';
 
 interface ListRowProps extends Omit<RowContentProps, 'children'>, DisablingProps {
-  value?: string;
-  /** Shown in place of the chevron, such as a Badge. */
+  /** Shown in place of the chevron, such as an IconButton. */
   trailing?: ReactNode;
   /** Makes the row one option of a single choice. */
   isSelected?: boolean;
+  /** Defaults to title, subtitle and a string value. */
   accessibilityLabel?: string;
   onPress?: () => unknown;
 }
@@ -28,11 +27,6 @@ export function ListRow(props: ListRowProps): ReactNode {
   // A disabled row keeps its contrast, because its subtitle gives the reason.
   const content = (
     <RowContent {...props} titleColor={isDisabled ? 'textSecondary' : titleColor}>
-      {value !== undefined && (
-        <Text variant="detail" color="textSecondary" align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
       {trailing}
       {isOption && !isDisabled && (
         <Icon
@@ -47,10 +41,11 @@ export function ListRow(props: ListRowProps): ReactNode {
   if (!onPress) {
     return content;
   }
+  const texts = [title, subtitle, typeof value === 'string' && value].filter(Boolean);
   return (
     <Pressable
       accessibilityRole={isOption ? 'radio' : 'button'}
-      accessibilityLabel={accessibilityLabel ?? [title, subtitle, value].filter(Boolean).join(', ')}
+      accessibilityLabel={accessibilityLabel ?? texts.join(', ')}
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => void onPress()}
@@ -60,7 +55,3 @@ export function ListRow(props: ListRowProps): ReactNode {
     </Pressable>
   );
 }
-
-const styles = StyleSheet.create({
-  value: { maxWidth: '40%' },
-});

@@ -21,24 +21,32 @@ export function OfflineBanner(): ReactNode {
       style={[styles.banner, { backgroundColor: colors.pendingFill }]}
     >
       <Icon name="cloud-offline" color="pending" size={sizes.iconSmall} />
-      <Text variant="label" color="pending">
-        {t('common.offline.title')}
-      </Text>
-      <Text variant="caption" color="pending">
-        {t('common.offline.message')}
-      </Text>
+      <View style={styles.texts}>
+        <Text variant="label" color="pending">
+          {t('common.offline.title')}
+        </Text>
+        <Text variant="caption" color="pending">
+          {t('common.offline.message')}
+        </Text>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   banner: {
-    flexWrap: 'wrap',
     flexDirection: 'row',
     alignItems: 'center',
     columnGap: spacing.sm,
     marginBottom: spacing.sm,
     paddingHorizontal: spacing.screen,
     paddingVertical: spacing.sm,
+  },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
   },
 });

@@ -5,6 +5,7 @@ import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface RowContentProps {
   title: string;
@@ -14,6 +15,8 @@ export interface RowContentProps {
   tone?: Tone;
   /** Shown in place of icon, such as an Avatar. */
   leading?: ReactNode;
+  /** A string, or an element with text such as a Badge. Large text moves it below the title. */
+  value?: ReactNode;
   children?: ReactNode;
 }
 
@@ -25,8 +28,18 @@ export function RowContent({
   icon,
   tone,
   leading,
+  value,
   children,
 }: RowContentProps): ReactNode {
+  const isLargeText = useIsLargeText();
+  const valueContent =
+    typeof value === 'string' ? (
+      <Text variant="detail" color="textSecondary">
+        {value}
+      </Text>
+    ) : (
+      value
+    );
   return (
     <Row style={styles.row}>
       {icon ? <IconCircle icon={icon} tone={tone} /> : leading}
@@ -39,7 +52,11 @@ export function RowContent({
             {subtitle}
           </Text>
         )}
+        {isLargeText && value !== undefined && (
+          <View style={styles.stackedValue}>{valueContent}</View>
+        )}
       </View>
+      {!isLargeText && valueContent}
       {children}
     </Row>
   );
@@ -48,4 +65,5 @@ export function RowContent({
 const styles = StyleSheet.create({
   row: { minHeight: sizes.button, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   text: { flex: 1 },
+  stackedValue: { alignItems: 'flex-start' },
 });

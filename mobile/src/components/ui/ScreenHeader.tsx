@@ -29,7 +29,7 @@ export function ScreenHeader({ title, isTab, children }: ScreenHeaderProps): Rea
       <Text
         variant={isTab ? 'title' : 'section'}
         accessibilityRole="header"
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={isTab ? 1.3 : 1.5}
         style={styles.title}
       >
         {title}
@@ -41,11 +41,14 @@ export function ScreenHeader({ title, isTab, children }: ScreenHeaderProps): Rea
 
 const styles = StyleSheet.create({
   header: {
+    // Large text moves a labelled control below the title.
+    flexWrap: 'wrap',
+    alignContent: 'center',
     minHeight: sizes.touchTarget + spacing.lg,
     paddingVertical: spacing.sm,
     paddingLeft: spacing.screen,
     paddingRight: spacing.sm,
   },
   withBackButton: { paddingLeft: spacing.sm },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexBasis: '50%' },
 });

@@ -14,7 +14,7 @@ interface SectionProps {
 export function Section({ title, action, children }: SectionProps): ReactNode {
   return (
     <Column style={styles.section}>
-      <Row>
+      <Row style={styles.header}>
         <Text variant="section" accessibilityRole="header" style={styles.title}>
           {title}
         </Text>
@@ -27,6 +27,8 @@ export function Section({ title, action, children }: SectionProps): ReactNode {
 
 const styles = StyleSheet.create({
   section: { marginTop: spacing.xs },
-  title: { flex: 1 },
-  action: { margin: -spacing.md, marginLeft: 0 },
+  // Large text moves the action below the title.
+  header: { flexWrap: 'wrap' },
+  title: { flexGrow: 1, flexBasis: '55%' },
+  action: { margin: -spacing.md },
 });

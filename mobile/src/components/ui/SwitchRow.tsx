@@ -5,7 +5,7 @@ import { RowContent, type RowContentProps } from './RowContent';
 import { useIsDisabled, type DisablingProps } from './useIsDisabled';
 import { useTheme } from './useTheme';
 
-interface SwitchRowProps extends Omit<RowContentProps, 'children'>, DisablingProps {
+interface SwitchRowProps extends Omit<RowContentProps, 'value' | 'children'>, DisablingProps {
   value: boolean;
   onValueChange: (value: boolean) => void;
 }

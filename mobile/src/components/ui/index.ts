@@ -46,6 +46,7 @@ export { Text } from './Text';
 export { TextField } from './TextField';
 export { Timeline, type TimelineStep } from './Timeline';
 export { useCopyText } from './useCopyText';
+export { useIsLargeText } from './useIsLargeText';
 export { useLoadNextPage } from './useLoadNextPage';
 export { usePullToRefresh, type RefreshHandler } from './usePullToRefresh';
 export { useTheme } from './useTheme';
