@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUpdateProfile } from '../../queries/profile';
 import { Button, ErrorNotice, TextField } from '../ui';
-import { useFreeTextField } from './useParsedField';
+import { useFreeTextField } from './fieldHooks';
 
 interface NameFormProps {
   currentName: string | null;

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { splitPhraseWords } from '../../services/recoveryPhrase';
-import { SecretContent, TextField } from '../ui';
-import type { ParsedField } from './useParsedField';
+import { SecretContent, TextField, type ParsedField } from '../ui';
 
 const MAX_TEXT_LENGTH = 400;
 

@@ -3,8 +3,7 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
 import { useEnterInviteCode } from '../../queries/invites';
-import type { TextField } from '../ui';
-import { useParsedField } from './useParsedField';
+import { useParsedField, type TextField } from '../ui';
 
 interface InviteCodeForm {
   fieldProps: ComponentProps<typeof TextField>;

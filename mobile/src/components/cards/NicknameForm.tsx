@@ -2,8 +2,7 @@ import { containsCardNumber, MAX_NICKNAME_LENGTH, type Card } from '@aljihu/cont
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRenameCard } from '../../queries/cards';
-import { useParsedField } from '../access/useParsedField';
-import { Button, ErrorNotice, TextField } from '../ui';
+import { Button, ErrorNotice, TextField, useParsedField } from '../ui';
 
 interface NicknameFormProps {
   card: Card;

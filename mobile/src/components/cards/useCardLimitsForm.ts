@@ -9,8 +9,8 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CardLimitsSummary } from '../../queries/cardLimits';
-import type { ParsedField } from '../access/useParsedField';
 import { formatAmountText } from '../payments/formatAmountText';
+import type { ParsedField } from '../ui';
 
 interface CardLimitsForm {
   hasChanges: boolean;

@@ -48,6 +48,7 @@ export { Timeline, type TimelineStep } from './Timeline';
 export { useCopyText } from './useCopyText';
 export { useIsLargeText } from './useIsLargeText';
 export { useLoadNextPage } from './useLoadNextPage';
+export { useParsedField, type ParsedField } from './useParsedField';
 export { usePullToRefresh, type RefreshHandler } from './usePullToRefresh';
 export { useTheme } from './useTheme';
 export { useToast } from './useToast';

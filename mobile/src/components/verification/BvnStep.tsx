@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ParsedField } from '../access/useParsedField';
-import { Button, FactRow, Screen, Surface, TextField } from '../ui';
+import { Button, FactRow, Screen, Surface, TextField, type ParsedField } from '../ui';
 import { StepHeading } from './StepHeading';
 
 interface BvnStepProps {

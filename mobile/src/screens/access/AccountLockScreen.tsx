@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePhoneField, usePhraseField } from '../../components/access/fieldHooks';
 import { PhraseField } from '../../components/access/PhraseField';
-import { usePhoneField, usePhraseField } from '../../components/access/useParsedField';
 import {
   Button,
   Chip,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContactPhoneField } from '../../components/access/ContactPhoneField';
-import { usePhoneField } from '../../components/access/useParsedField';
+import { usePhoneField } from '../../components/access/fieldHooks';
 import { useSaveRecoveryMethod } from '../../components/access/useSaveRecoveryMethod';
 import { Button, ErrorNotice, Introduction, Screen } from '../../components/ui';
 import { useProfile } from '../../queries/profile';

@@ -1,7 +1,7 @@
 import { MAX_ESCALATION_REASON_LENGTH } from '@aljihu/contracts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFreeTextField } from '../../components/access/useParsedField';
+import { useFreeTextField } from '../../components/access/fieldHooks';
 import { useReturnWhenRequestEnds } from '../../components/access/useReturnWhenRequestEnds';
 import {
   Button,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePhoneField } from '../../components/access/useParsedField';
+import { usePhoneField } from '../../components/access/fieldHooks';
 import { Button, ErrorNotice, Introduction, PhoneField, Screen } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRequestSignInCode } from '../../queries/signIn';

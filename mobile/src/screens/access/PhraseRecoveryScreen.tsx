@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePhraseField } from '../../components/access/fieldHooks';
 import { PhraseField } from '../../components/access/PhraseField';
-import { usePhraseField } from '../../components/access/useParsedField';
 import { useReturnWhenRequestEnds } from '../../components/access/useReturnWhenRequestEnds';
 import {
   Button,
