@@ -3,7 +3,7 @@ import { createUserWithCard } from '../../harness/builders/cards';
 import { sendPendingTransfer, sendTransfer } from '../../harness/builders/payments';
 import { createAccountNumber } from '../../sandbox/testData';
 import type { Scenario } from '../Scenario';
-import { openTab, openTransferReview, pressButton, waitForText } from '../steps';
+import { openTab, openTransferReview, waitForText } from '../steps';
 
 /** Runs in the browser. The sandbox has only short names, and the tier limits keep amounts small. */
 function lengthenResponseValues({ firebase }: FakePlatform): void {

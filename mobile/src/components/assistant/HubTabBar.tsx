@@ -26,7 +26,7 @@ function TabButton({ tab, itemCount, isSelected, onPress }: TabButtonProps): Rea
   const color = isSelected ? 'onPrimary' : 'text';
   const fillStyle = isSelected
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
-    : { backgroundColor: colors.surface, borderColor: colors.divider };
+    : { backgroundColor: colors.surface, borderColor: colors.buttonBorder };
 
   return (
     <SpringPressable

@@ -28,7 +28,7 @@ const VARIANT_COLORS: Record<
   { content: ColorName; fill?: ColorName; border?: ColorName }
 > = {
   primary: { content: 'onPrimary', fill: 'primary' },
-  secondary: { content: 'text', fill: 'surface', border: 'divider' },
+  secondary: { content: 'text', fill: 'surface', border: 'buttonBorder' },
   text: { content: 'accent' },
   textSecondary: { content: 'textSecondary' },
   danger: { content: 'error', fill: 'errorFill' },
@@ -60,7 +60,7 @@ export function Button({
         styles.button,
         isCompact && styles.compact,
         fill && { backgroundColor: colors[fill] },
-        border && { borderWidth: 1.5, borderColor: colors[border] },
+        border && { borderWidth: 1, borderColor: colors[border] },
         isDisabled && styles.disabled,
         style,
       ]}

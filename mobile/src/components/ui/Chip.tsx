@@ -31,7 +31,7 @@ export function Chip({
   const contentColor = isSelected ? 'onPrimary' : 'text';
   const fillStyle = isSelected
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
-    : { backgroundColor: colors.surface, borderColor: colors.divider };
+    : { backgroundColor: colors.surface, borderColor: colors.buttonBorder };
   return (
     <SpringPressable
       accessibilityLabel={accessibilityLabel}
