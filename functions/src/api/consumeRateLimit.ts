@@ -23,7 +23,7 @@ export async function consumeRateLimit(
   const counterReference = database.rateLimits.doc(`${subjectId}_${name}_${windowEndsAt}`);
 
   await counterReference.set(
-    { requestCount: FieldValue.increment(1), deleteAt: new Date(windowEndsAt) },
+    { requestCount: FieldValue.increment(1), windowEndsAt, deleteAt: new Date(windowEndsAt) },
     { merge: true },
   );
   const requestCount = (await counterReference.get()).data()?.requestCount ?? 0;

@@ -62,6 +62,18 @@ test('a second request for a phone within 30 seconds is refused', async () => {
   expect(await backend.sandbox.listSms(phone)).toHaveLength(1);
 });
 
+test('the 30 seconds count from the last code, at any time of the minute', async () => {
+  const backend = await startTestBackend();
+  const phone = createPhoneNumber();
+  backend.clock.skipTime(29 * SECOND_MS);
+  await requestCodeFromNewDevice(backend, phone);
+  backend.clock.skipTime(2 * SECOND_MS);
+
+  await expect(requestCodeFromNewDevice(backend, phone)).rejects.toMatchObject({
+    parameters: { retryAfterSeconds: 28 },
+  });
+});
+
 test('a sixth request for a phone in an hour is refused', async () => {
   const backend = await startTestBackend();
   const phone = createPhoneNumber();

@@ -4,6 +4,7 @@ import { getCollection, type Collection } from './getCollection';
 
 interface RateLimitDocument {
   requestCount: number;
+  windowEndsAt: number;
   deleteAt: Date;
 }
 
