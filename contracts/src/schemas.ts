@@ -8,3 +8,4 @@ export {
   phoneNumberSchema,
   timestampSchema,
 } from './api/fields';
+export { transactionSchema } from './payments/transaction';

@@ -1,10 +1,18 @@
-import { DAY_MS, getLagosDayStart, type ActivityFilters } from '@aljihu/contracts';
+import {
+  DAY_MS,
+  getLagosDayStart,
+  type ActivityFilters,
+  type Transaction,
+} from '@aljihu/contracts';
 import { FieldPath, type Query } from 'firebase-admin/firestore';
 import type { WalletContext } from '../api/context';
 import type { TransactionDocument } from '../database/paymentCollections';
+import { selectTransactionFields } from '../database/selectTransactionFields';
 import { getQueryTokens } from '../search/searchTokens';
 
-type Predicate = (transaction: TransactionDocument) => boolean;
+/** Only a search reads the internal fields. */
+type ScannedTransaction = Transaction & Partial<TransactionDocument>;
+type Predicate = (transaction: ScannedTransaction) => boolean;
 
 interface EqualityFilter {
   field: 'type' | 'status' | 'sourceType' | 'cardId';
@@ -13,7 +21,7 @@ interface EqualityFilter {
 
 interface QueryPlan {
   /** Newest first. */
-  query: Query<TransactionDocument>;
+  query: Query<ScannedTransaction>;
   /** The filters that query does not apply. */
   predicates: Predicate[];
 }
@@ -51,13 +59,11 @@ export function planActivityQuery(context: WalletContext, filters: ActivityFilte
   const dateRangeQuery = buildDateRangeQuery(context, filters);
   const equalityFilters = listEqualityFilters(filters);
   if (!filters.searchText) {
-    return {
-      query: equalityFilters.reduce(
-        (query, { field, value }) => query.where(field, '==', value),
-        dateRangeQuery,
-      ),
-      predicates: [],
-    };
+    const filteredQuery = equalityFilters.reduce(
+      (query, { field, value }) => query.where(field, '==', value),
+      dateRangeQuery,
+    );
+    return { query: selectTransactionFields(filteredQuery), predicates: [] };
   }
 
   // Text with no letter or digit has no token, and no Transaction holds the empty one.
@@ -66,7 +72,7 @@ export function planActivityQuery(context: WalletContext, filters: ActivityFilte
     query: dateRangeQuery.where('searchTokens', 'array-contains', indexedToken),
     predicates: [
       ...otherTokens.map<Predicate>(
-        (token) => (transaction) => transaction.searchTokens.includes(token),
+        (token) => (transaction) => transaction.searchTokens?.includes(token) ?? false,
       ),
       ...equalityFilters.map<Predicate>(
         ({ field, value }) =>

@@ -7,6 +7,7 @@ import type { WalletContext } from '../api/context';
 import { loadActiveCards } from '../cards/loadCards';
 import { requireDocument } from '../database/loadDocuments';
 import { queryDocuments } from '../database/queryDocuments';
+import { selectTransactionFields } from '../database/selectTransactionFields';
 import { getPendingDevicesQuery } from '../devices/loadActiveDevices';
 import { getBalances, loadWallet } from '../payments/loadWallet';
 import { canEnterInviteCode } from '../points/pointsRules';
@@ -19,7 +20,7 @@ export async function getHomeSummary(
   context: WalletContext,
 ): Promise<OperationOutput<'getHomeSummary'>> {
   const { database, userId } = context;
-  const latestQuery = database.transactions
+  const latestQuery = selectTransactionFields(database.transactions)
     .where('userId', '==', userId)
     .orderBy('createdAt', 'desc')
     .limit(MAX_HOME_TRANSACTION_COUNT);

@@ -10,6 +10,7 @@ import type { Database } from '../database/createDatabase';
 import { loadDocuments } from '../database/loadDocuments';
 import type { Step } from '../database/paymentCollections';
 import { queryDocuments } from '../database/queryDocuments';
+import { selectTransactionFields } from '../database/selectTransactionFields';
 import type { CaseDocument } from '../database/supportCollections';
 import type { Dependencies } from '../dependencies';
 import { findBlockedStep, isAwaitingAgentDecision } from './caseRules';
@@ -51,7 +52,7 @@ function loadLatestTransactions(
   { userId }: CaseDocument,
 ): Promise<Transaction[]> {
   return queryDocuments(
-    database.transactions
+    selectTransactionFields(database.transactions)
       .where('userId', '==', userId)
       .orderBy('createdAt', 'desc')
       .limit(MAX_CASE_TRANSACTION_COUNT),
