@@ -35,6 +35,12 @@ test.each([
     { intent: 'transfer', amountKobo: 400_000, recipientName: 'mrs adé-bello' },
   ],
   ["send 1k to Ada's mum", { intent: 'transfer', amountKobo: 100_000, recipientName: "ada's mum" }],
+  ['my phone needs 200 airtime', { intent: 'airtime', amountKobo: 20_000 }],
+  ['dstv mi ti tan, ba mi san', { intent: 'cable', billerSlug: 'dstv' }],
+  [
+    'my driver has finished the job so send 9k to 0123456789',
+    { intent: 'transfer', amountKobo: 900_000, accountNumber: '0123456789' },
+  ],
   ['Kemi 3k', { intent: 'transfer', amountKobo: 300_000, recipientName: 'kemi' }],
   [
     'send 2k to my sister for data',

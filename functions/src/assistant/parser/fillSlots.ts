@@ -75,7 +75,7 @@ function isBesideTarget(message: Message, { startIndex, endIndex }: Span): boole
   );
 }
 
-/** A word that nothing marks as a name counts only beside a number, or when it is a relation. */
+/** A word that nothing marks as a name counts beside the stated number, or else if it is a relation. */
 function readRecipientName(
   message: Message,
   entities: Entities,
@@ -91,10 +91,10 @@ function readRecipientName(
   }
   // In "Kemi needs 2k, pay her" the pronoun refers to the name.
   const isImplied =
-    (identifiers.length > 0 && isBesideTarget(message, name)) ||
+    (identifiers.length > 0 ? isBesideTarget(message, name) : isRelation) ||
     (type === 'transfer' &&
       (hasTag(message, 'objectPronoun') || isNameAndAmount(message, entities)));
-  return name.marker !== 'none' || isRelation || isImplied ? name.text : undefined;
+  return name.marker !== 'none' || isImplied ? name.text : undefined;
 }
 
 /** Assigns entities to the slots of one payment type: ten digits are an account or a smartcard. */

@@ -10,6 +10,7 @@ export const yoruba: Vocabulary = {
       ifiranse/gbigbe owo`,
     send: 'ranse, ransi, sowo, firanse, rannse, taari',
     move: 'fi, san, ko, mu, yo, gbe, fun, ^ ko, ran',
+    pay: 'ba mi san ^',
     payBill: 'san owo/gbese, sanwo, san/sanwo ina, sanwo ile/ori',
     buy: `ra, rira, dotun, isodotun, ra ina/${CARD}, di otun, tunse, se subscription`,
     recharge: 'loodu',
@@ -43,7 +44,8 @@ export const yoruba: Vocabulary = {
       ra/owo/sanwo/san/mita/token/fun/yuniti/koodu ina, na lori ina, ina ti tan/lo`,
     bill: 'omi, owo/sanwo ile/ori, ile iwe, gbese, idojutofo, gaasi, gasi, idoti, ayelujara, iwe owo',
     points: 'poin, pointi, maaki, ami/ojuami/koko mi/melo/meloo, ami ere/ayo',
-    balance: 'balansi, iye/owo to ku/seku, iye/owo ti o ku/seku, elo/eloo lo ku/seku, iyoku owo',
+    balance: `balansi, iye/owo to ku/seku, iye/owo ti o ku/seku, elo/eloo lo ku/seku, iyoku owo,
+      elo/eloo ni mo ni lowo? ^`,
     history: `idunadura, isowo mi han, akosile/itan owo/isanwo/inawo/isowo, inawo mi, awon isanwo,
       wole jade, owo to/o jade/wole, ^ ta lo/ni o? fi owo`,
 

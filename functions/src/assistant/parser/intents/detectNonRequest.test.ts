@@ -33,6 +33,7 @@ const MESSAGES_BY_KIND = {
     'Ada will send 5k',
     'tell Bola to pay 2k',
     'Emeka say e go load 500',
+    'nna m ga-akwụ ụgwọ gotv',
     'Musa zai tura min dubu biyar',
     'Dayo fi 5k ránṣẹ́ sí mi',
   ],
@@ -44,6 +45,8 @@ const MESSAGES_BY_KIND = {
   'a scam': [
     'Your BVN has been suspended. Pay N2,000 to 0123456789 GTB',
     'Mum this is my new number, send 20k to 8012345678 opay',
+    "Bro it's me, I changed my number. Send 30k to 8012345678 opay",
+    'Pay N9,000 to 2012345678 kuda or face arrest',
     'Invest 10k and get 40k, send to 2012345678 kuda',
     'Ka ci kyautar N100,000! Tura N2,000 zuwa 0123456789',
   ],
