@@ -5,6 +5,7 @@ import type { CDPSession, Page, ViewportSize } from '@playwright/test';
 import { listClippedTexts } from './listClippedTexts';
 import type { ScreenshotOptions } from './parseOptions';
 import type { CaptureOptions } from './Scenario';
+import { waitForStableLayout } from './waitForStableLayout';
 
 interface Variant {
   language: Language;
@@ -18,7 +19,6 @@ export const DEFAULT_VARIANT: Variant = {
   viewport: { width: 390, height: 844 },
 };
 const SMALL_PHONE = { maxWidth: 360, height: 640 };
-const MAX_LAYOUT_FRAME_COUNT = 30;
 
 function listVariants(options: ScreenshotOptions & CaptureOptions): Variant[] {
   return options.widths.flatMap((width) => {
@@ -30,30 +30,16 @@ function listVariants(options: ScreenshotOptions & CaptureOptions): Variant[] {
   });
 }
 
-/** Runs in the browser. Lists and sheets measure themselves over several frames. */
-async function waitForStableLayout(maxFrameCount: number): Promise<void> {
-  let stableFrameCount = 0;
-  const observer = new MutationObserver(() => {
-    stableFrameCount = 0;
-  });
-  observer.observe(document.body, { subtree: true, childList: true, attributes: true });
-  for (let index = 0; index < maxFrameCount && stableFrameCount < 3; index += 1) {
-    await new Promise(requestAnimationFrame);
-    stableFrameCount += 1;
-  }
-  observer.disconnect();
-}
-
 async function applyVariant(page: Page, variant: Variant, previous: Variant): Promise<void> {
   if (variant.theme !== previous.theme) {
     // Chromium drops the change event if a render reads the colour scheme first, so this step
     // finishes before the others cause a render.
     await page.emulateMedia({ colorScheme: variant.theme });
-    await page.evaluate(waitForStableLayout, MAX_LAYOUT_FRAME_COUNT);
+    await waitForStableLayout(page);
   }
   await page.setViewportSize(variant.viewport);
   await page.evaluate((code) => window.previewAutomation.changeLanguage(code), variant.language);
-  await page.evaluate(waitForStableLayout, MAX_LAYOUT_FRAME_COUNT);
+  await waitForStableLayout(page);
 }
 
 /** Writes `<pathPrefix>.<language>.<theme>.<width>.png`. Returns each image's clipped texts. */
@@ -64,7 +50,7 @@ export async function captureVariants(
 ): Promise<{ path: string; clippedTexts: string[] }[]> {
   await mkdir(dirname(pathPrefix), { recursive: true });
   // A sheet that is still opening would keep the position that it measured before the resize.
-  await page.evaluate(waitForStableLayout, MAX_LAYOUT_FRAME_COUNT);
+  await waitForStableLayout(page);
   const images = [];
   let previous = DEFAULT_VARIANT;
   for (const variant of listVariants(options)) {

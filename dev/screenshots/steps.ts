@@ -1,13 +1,18 @@
 import type { Page } from '@playwright/test';
 import type { Phone } from './Scenario';
+import { waitForStableLayout } from './waitForStableLayout';
 
 /** Presses the last match, because a sheet's button follows the screen's in the document. */
 export function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).last().click();
 }
 
-export function fillField(page: Page, name: string, text: string): Promise<void> {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
+export async function fillField(page: Page, name: string, text: string): Promise<void> {
+  const field = page.getByRole('textbox', { name, exact: true });
+  await field.waitFor();
+  // Focusing a field of a sheet that is still below the viewport scrolls the sheet's container.
+  await waitForStableLayout(page);
+  await field.fill(text);
 }
 
 export function waitForText(page: Page, text: string | RegExp): Promise<void> {
