@@ -1,6 +1,6 @@
 import { formatNaira, type MonthSummary } from '@aljihu/contracts';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { radii, spacing } from '../../constants/theme';
 import { Column, Row, Text, useTheme } from '../ui';
@@ -18,8 +18,6 @@ const SEGMENT_GAP = 2;
 export function SpendingChart({ summary: { spending, spentKobo } }: SpendingChartProps): ReactNode {
   const { colors } = useTheme();
   const { getTypeLabel } = useTransactionText();
-  // At this width the card's edge cuts the fourth entry, which shows that the legend scrolls.
-  const minWidth = useWindowDimensions().width / 4;
   const segments = spending.map(({ type, totalKobo }, index) => ({
     type,
     totalKobo,
@@ -46,14 +44,9 @@ export function SpendingChart({ summary: { spending, spentKobo } }: SpendingChar
         </Svg>
       </View>
       {segments.length > 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.legend}
-          contentContainerStyle={styles.legendContent}
-        >
+        <View style={styles.legend}>
           {segments.map(({ type, totalKobo, color }) => (
-            <View key={type} accessible style={[styles.legendEntry, { minWidth }]}>
+            <View key={type} accessible style={styles.legendEntry}>
               <Row gap="xs">
                 <View style={[styles.swatch, { backgroundColor: color }]} />
                 <Text variant="caption" color="textSecondary">
@@ -63,7 +56,7 @@ export function SpendingChart({ summary: { spending, spentKobo } }: SpendingChar
               <Text variant="label">{formatNaira(totalKobo)}</Text>
             </View>
           ))}
-        </ScrollView>
+        </View>
       )}
     </Column>
   );
@@ -71,8 +64,7 @@ export function SpendingChart({ summary: { spending, spentKobo } }: SpendingChar
 
 const styles = StyleSheet.create({
   bar: { borderRadius: radii.round, overflow: 'hidden' },
-  legend: { marginHorizontal: -spacing.lg },
-  legendContent: { paddingLeft: spacing.lg },
-  legendEntry: { paddingRight: spacing.sm },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, marginRight: -spacing.sm },
+  legendEntry: { minWidth: '33%', maxWidth: '100%', paddingRight: spacing.sm },
   swatch: { width: spacing.sm, height: spacing.sm, borderRadius: radii.round },
 });
