@@ -34,5 +34,5 @@ export function DetailRow({ label, value, isEmphasized = false }: DetailRowProps
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.lg },
-  value: { flexGrow: 1, flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
 });
