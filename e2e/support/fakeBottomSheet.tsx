@@ -4,6 +4,7 @@ import {
   useEffect,
   useId,
   useImperativeHandle,
+  useRef,
   useState,
   type Dispatch,
   type PropsWithChildren,
@@ -15,6 +16,7 @@ import { View } from 'react-native';
 
 interface BottomSheetModalProps extends PropsWithChildren {
   ref: Ref<{ present: () => void; dismiss: () => void }>;
+  onChange: (snapIndex: number) => void;
   onDismiss: () => void;
 }
 
@@ -40,17 +42,32 @@ export function BottomSheetModalProvider({ children }: PropsWithChildren): React
   );
 }
 
-/** Shows its children between `present` and `dismiss`. */
-export function BottomSheetModal({ ref, onDismiss, children }: BottomSheetModalProps): null {
+/** Shows its children from `present` to `dismiss`. As in the library, `dismiss` needs a layout. */
+export function BottomSheetModal({
+  ref,
+  onChange,
+  onDismiss,
+  children,
+}: BottomSheetModalProps): null {
   const id = useId();
   const setContentById = use(SetContentContext);
   const [isPresented, setIsPresented] = useState(false);
+  const hasLayoutRef = useRef(false);
 
   useImperativeHandle(ref, () => ({
-    present: () => setIsPresented(true),
+    present() {
+      setIsPresented(true);
+      requestAnimationFrame(() => {
+        hasLayoutRef.current = true;
+        onChange(0);
+      });
+    },
     dismiss() {
-      setIsPresented(false);
-      onDismiss();
+      if (hasLayoutRef.current) {
+        hasLayoutRef.current = false;
+        setIsPresented(false);
+        onDismiss();
+      }
     },
   }));
 

@@ -98,6 +98,13 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactNo
     return () => subscription.remove();
   }, [isVisible, onClose]);
 
+  // The library ignores a dismiss call that precedes the sheet's first layout, and opens the sheet.
+  function handleChange(snapIndex: number): void {
+    if (snapIndex >= 0 && !isPresentedRef.current) {
+      modalRef.current?.dismiss();
+    }
+  }
+
   function handleDismiss(): void {
     if (isPresentedRef.current) {
       isPresentedRef.current = false;
@@ -117,6 +124,7 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactNo
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
+      onChange={handleChange}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
