@@ -113,6 +113,7 @@ export const sizes = {
   input: 48,
   touchTarget: 48,
   chip: 40,
+  chipAvatar: 30,
   rowIcon: 40,
   mark: 72,
   tabBar: 60,

@@ -22,11 +22,12 @@ export const BillerChips = memo(function BillerChips({
 
   const isLongList = billers.length > MAX_EXPANDED_BILLER_COUNT;
   return (
-    <ChipGroup isScrollable={!isLongList}>
+    <ChipGroup>
       {selectedBiller && isLongList ? (
         <Chip
           label={selectedBiller.name}
           accessibilityLabel={t('payments.bill.changeBiller', { name: selectedBiller.name })}
+          hasAvatar
           trailingIcon="chevron-down"
           isSelected
           onPress={() => onSelect(null)}
@@ -36,6 +37,7 @@ export const BillerChips = memo(function BillerChips({
           <Chip
             key={slug}
             label={name}
+            hasAvatar
             isSelected={slug === selectedSlug}
             onPress={() => onSelect(slug)}
           />

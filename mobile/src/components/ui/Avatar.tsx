@@ -11,7 +11,9 @@ interface AvatarProps {
 const AVATAR_TONES: Tone[] = ['info', 'success', 'violet', 'pending', 'teal', 'pink'];
 
 function getInitials(name: string): string {
-  const words = name.normalize('NFC').match(/[^\s()&.,+-]+/g) ?? [];
+  // An abbreviation after the name repeats its first letter: "Ikeja (IKEDC)" would give "II".
+  const mainName = name.normalize('NFC').replace(/ \(.*\)$/, '');
+  const words = mainName.match(/[^\s()&.,+-]+/g) ?? [];
   const letters = words.length === 1 ? [...words.join('')] : words.map(([letter]) => letter);
   return letters.slice(0, 2).join('').toUpperCase();
 }

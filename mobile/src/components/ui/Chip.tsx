@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { DISABLED_OPACITY, radii, sizes, spacing } from '../../constants/theme';
+import { Avatar } from './Avatar';
 import { Icon, type IconName } from './Icon';
 import { SpringPressable } from './SpringPressable';
 import { Row } from './Stack';
@@ -12,6 +13,8 @@ interface ChipProps extends DisablingProps {
   label: string;
   accessibilityLabel?: string;
   onPress: () => unknown;
+  /** Shows the initials of label before it. */
+  hasAvatar?: boolean;
   icon?: IconName;
   trailingIcon?: IconName;
   isSelected?: boolean;
@@ -21,6 +24,7 @@ export function Chip({
   label,
   accessibilityLabel = label,
   onPress,
+  hasAvatar = false,
   icon,
   trailingIcon,
   isSelected,
@@ -40,7 +44,8 @@ export function Chip({
       onPress={() => void onPress()}
       style={[styles.touchTarget, isDisabled && styles.disabled]}
     >
-      <Row gap="xs" style={[styles.chip, fillStyle]}>
+      <Row gap="xs" style={[styles.chip, hasAvatar && styles.chipWithAvatar, fillStyle]}>
+        {hasAvatar && <Avatar name={label} size={sizes.chipAvatar} />}
         {icon && <Icon name={icon} color={contentColor} size={sizes.iconSmall} />}
         <Text variant="label" color={contentColor} style={styles.label}>
           {label}
@@ -64,6 +69,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.tile,
   },
+  chipWithAvatar: { paddingLeft: spacing.xs, paddingRight: spacing.sm },
   label: { flexShrink: 1, paddingHorizontal: 2 },
   disabled: { opacity: DISABLED_OPACITY },
 });
