@@ -108,6 +108,27 @@ describe('preferences', () => {
 
     expect(await screen.findByLabelText(/^Ọláolúwa Adé, 0803/)).toBeOnTheScreen();
   });
+
+  test('a name is saved with single spaces', async () => {
+    const { user } = await renderNewAccount({ name: null });
+    await openSetting(/^Add your name/);
+
+    await fillField('Full name', 'Ada   Obi');
+    fireEvent.press(screen.getByLabelText('Save'));
+    await screen.findByLabelText(/^Ada Obi/);
+
+    expect(await fetchProfile(user)).toMatchObject({ name: 'Ada Obi' });
+  });
+
+  test('a name of one emoji is refused beside its field', async () => {
+    await renderNewAccount({ name: null });
+    await openSetting(/^Add your name/);
+
+    await fillField('Full name', '😀');
+    fireEvent.press(screen.getByLabelText('Save'));
+
+    expect(await screen.findByText('Enter your name.')).toBeOnTheScreen();
+  });
 });
 
 describe('an approval request', () => {

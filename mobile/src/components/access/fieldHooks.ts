@@ -31,8 +31,9 @@ export function usePhraseField(): ParsedField {
 export function useFreeTextField(tooShortMessage: string, initialText?: string): ParsedField {
   const { t } = useTranslation();
   return useParsedField((text) => {
-    const value = text.trim();
-    if (value.length < 2) {
+    const value = text.trim().replace(/ +/g, ' ');
+    // The server counts code points, so one emoji is one character.
+    if ([...value].length < 2) {
       return { error: tooShortMessage };
     }
     return containsCardNumber(value)
