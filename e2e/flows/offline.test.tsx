@@ -51,7 +51,7 @@ describe('after an offline cold start, for a user who has only seen Home', () =>
     await pressControl('Cards');
 
     expect(
-      await screen.findByLabelText(new RegExp(`^(?!Money added|Card fee).*${user.card.last4}`)),
+      await screen.findByLabelText(new RegExp(`^(?!Rail top-up|Card fee).*${user.card.last4}`)),
     ).toBeOnTheScreen();
   });
 });
@@ -66,6 +66,16 @@ test('Activity refreshes on reconnect', async () => {
   platform.network.setOnline(true);
 
   expect(await screen.findByText(transfer.targetName)).toBeOnTheScreen();
+});
+
+test("offline, Activity says that the month's totals need an update", async () => {
+  const { platform } = await renderSignedInApp(await createUserWithCard(backend));
+  await openActivity();
+  await screen.findByText('Money out');
+
+  platform.network.setOnline(false);
+
+  expect(await screen.findByText('Reconnect to update these totals.')).toBeOnTheScreen();
 });
 
 test("a second account on the phone never sees the first one's data", async () => {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../constants/theme';
 import { useDateFormats } from '../../i18n/useDateFormats';
 import { useMonthSummary } from '../../queries/activity';
+import { useIsOnline } from '../../store/deviceStatusStore';
 import { Amount, IconButton, QueryState, Row, Skeleton, Surface, Text } from '../ui';
 import { addMonths } from './dateRanges';
 import { SpendingChart } from './SpendingChart';
@@ -45,6 +46,7 @@ function PastMonthTotals({ month }: { month: string }): ReactNode {
 export function MonthSummaryCard({ currentMonth }: MonthSummaryCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatMonth } = useDateFormats();
+  const isOnline = useIsOnline();
   const [monthOffset, setMonthOffset] = useState(0);
   const month = addMonths(currentMonth.month, monthOffset);
 
@@ -73,6 +75,11 @@ export function MonthSummaryCard({ currentMonth }: MonthSummaryCardProps): React
         <MonthTotals summary={currentMonth} />
       ) : (
         <PastMonthTotals month={month} />
+      )}
+      {!isOnline && (
+        <Text variant="caption" color="textSecondary">
+          {t('activity.month.offline')}
+        </Text>
       )}
     </Surface>
   );
