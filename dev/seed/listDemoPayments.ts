@@ -33,7 +33,7 @@ const RECURRING_PAYMENTS: RecurringPayment[] = [
   {
     intervalDayCount: 30,
     latestDaysAgo: 6,
-    request: buildCableRequest({ customerId: '2019483756' }),
+    request: buildCableRequest({ customerId: '2019483756', planId: 'gotv-jinja' }),
   },
   {
     intervalDayCount: 15,

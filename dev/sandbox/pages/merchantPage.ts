@@ -43,6 +43,7 @@ function renderCheckout(checkout: Checkout): Markup {
     <div class="actions">
       <a class="button secondary" href="${link}">Open in app</a>
       <a class="button secondary" href="${previewLink}" target="_blank">Open in preview</a>
+      <a class="button secondary" href="${previewLink}&phone=demo" target="_blank">Open as demo</a>
       ${status === 'open' && renderActionButton('Expire', `/merchant/${checkoutId}/expire`)}
     </div>
     <details>
