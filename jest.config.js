@@ -3,8 +3,6 @@ const { availableParallelism } = require('node:os');
 // The production bundle's setting. Here it stops Expo from replacing Node's fetch with a stub, so
 // the real firebase client can reach the emulators.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
-// Render counts need none of the Node flags that Reassure asks for to time renders.
-process.env.REASSURE_SILENT = '1';
 
 /** Packages that publish ES modules, JSX or Flow. Every other package loads as published. */
 const TRANSFORMED_PACKAGES = [
@@ -42,14 +40,15 @@ function createProject(platform, testDirectories) {
     clearMocks: true,
     transform: { '\\.[jt]sx?$': babelTransformer, '\\.mjs$': babelTransformer },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
-    setupFilesAfterEnv: ['<rootDir>/e2e/support/mockNativeLibraries.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/e2e/support/configureNode.ts',
+      '<rootDir>/e2e/support/mockNativeLibraries.ts',
+    ],
   };
 }
 
 module.exports = {
   testTimeout: 120_000,
-  // An unmounted App leaves the query cache's garbage collection timers running for days.
-  forceExit: true,
   maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     createProject('ios', ['mobile', 'e2e/acceptance']),
