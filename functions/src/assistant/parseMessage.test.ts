@@ -123,6 +123,47 @@ test.each([
   expect(texts.filter((text) => parseMessage(text).intent !== intent)).toEqual([]);
 });
 
+test.each([
+  ['a fronted product', 'data 2gb ni mo fẹ́ lórí ìlà mi', { intent: 'data', dataMegabytes: 2048 }],
+  ['a fronted amount', '4k ni ki o fun Bisi', { intent: 'transfer', amountKobo: 400_000 }],
+  ['a fronted name', 'na Ovie I wan send 2k give', { recipientName: 'ovie' }],
+  ['a relative clause', 'e get some bills wey I wan pay', { intent: 'bill' }],
+  ['an Igbo repeated command', 'na-ezigara Obi 2k kwa Mọnde', { cronExpression: '0 9 * * 1' }],
+  ['a Yoruba repeated command', 'máa ra 1gb lójoojúmọ́', { cronExpression: '0 9 * * *' }],
+  ['a Pidgin repeated command', 'every Friday dey buy 1gb', { cronExpression: '0 9 * * 5' }],
+  ['an English verb with an Igbo suffix', 'renewuoro m dstv', { intent: 'cable' }],
+  ['a Hausa verb joined to its pronoun', 'zantura wa Bala 3k', { recipientName: 'bala' }],
+  ['"sh" for ṣ', 'ebami fi 2k ranshe si Dele', { intent: 'transfer', recipientName: 'dele' }],
+  ['a doubled vowel', 'ra yúúníìtì 3k', { intent: 'power' }],
+  ['a respelled unit', 'zụta megabaịt narị ise', { intent: 'data', dataMegabytes: 500 }],
+  ['tens before a multiplier', 'fi ọgọ́rin ẹgbẹ̀rún ránṣẹ́ sí Adé', { amountKobo: 8_000_000 }],
+  ['"credit" as a verb', 'credit Aunty Bose 9k', { intent: 'transfer' }],
+  ['a debt to a person', 'eji m Uche ụgwọ 4k, kwụọ ya', { intent: 'transfer' }],
+  ['an unlisted purpose', 'give Tobi 2k for his handout', { recipientName: 'tobi' }],
+  ['a day as a given name', 'send 6k to Mr Monday', { recipientName: 'mr monday' }],
+  ['"tell me" with a future time', 'gaya min gobe in biya gotv', { intent: 'create_reminder' }],
+])('a request with %s is understood', (_, text, expected) => {
+  expect(parseMessage(text)).toMatchObject(expected);
+});
+
+test.each([
+  ['a negated fronted product', 'no be data I want'],
+  ["a relative's order", 'iya mi ni ki o fi 5k ranse si oun'],
+  ["a relative's purchase", 'oga mi ra data 2gb'],
+  ['an exhausted product alone', 'iná ti kú'],
+  ['a USSD code', 'zụta 1gb ugbu a *312#'],
+  ['a football score', 'how many points does Chelsea have'],
+])('a message with %s is not a request', (_, text) => {
+  expect(parseMessage(text)).toStrictEqual({ intent: 'unknown' });
+});
+
+test.each(['tura wa Musa dubu ashirin da biyr', 'fi egberun naira mejilelogoji ranse si Musa'])(
+  '"%s" has no amount, because its last number word is unlisted',
+  (text) => {
+    expect(parseMessage(text)).toStrictEqual({ intent: 'transfer', recipientName: 'musa' });
+  },
+);
+
 test.each(LANGUAGES)("the app's examples in %s are understood", (language) => {
   expect(readAppExamples(language).map(parseMessage)).toMatchObject([
     { intent: 'airtime', amountKobo: 50_000, phoneNumber: 'self' },

@@ -19,6 +19,8 @@ type VerbConcept =
   /** Means a card freeze even with no object. */
   | 'freezeAlone'
   | 'remind'
+  /** Means a reminder when the message has a future time and a payment. */
+  | 'tellMe'
   | 'save'
   /** "Remember that": saves whatever follows. */
   | 'noteThat'
@@ -77,6 +79,8 @@ type MoodConcept =
   | 'unsupported'
   /** An object of "send" or "buy" that is not money or a product. */
   | 'offTopic'
+  /** Makes "points" a score instead of a reward. */
+  | 'sport'
   /** Money that another person sends, or is asked to send. */
   | 'incoming'
   /** "Send me": orders a product, but is never a transfer to someone else. */
@@ -107,6 +111,8 @@ type MoodConcept =
 type ClauseConcept =
   /** Makes a later verb a request, and starts a clause wherever it is: "I want", "can you". */
   | 'requestFrame'
+  /** A request frame that follows the verb's object: "5k ni mo fe san" (5k is what I want to pay). */
+  | 'focusFrame'
   /** Makes a later verb a request, but only at the start of a clause: "help", "use". */
   | 'imperative'
   /** A verb whose form marks a command or wish, so it needs no frame unless it has a subject. */
@@ -138,6 +144,8 @@ type NameConcept =
   | 'objectPronoun'
   /** A relation or title, which is a name or a part of one. */
   | 'person'
+  /** Precedes a given name, even one that is also a day: "Mr Sunday". */
+  | 'title'
   /** A vocabulary word that is also a given name. */
   | 'ambiguousName'
   /** Something that people buy or give as the purpose of a transfer: "food", "transport". */
@@ -152,6 +160,8 @@ type TimeConcept =
   | 'monthly'
   /** A recurrence that a local notification cannot follow. */
   | 'otherInterval'
+  /** An interval that can also describe a product: "monthly", but not "every month". */
+  | 'intervalAdjective'
   | 'workdays'
   | 'monthStart'
   | 'monthEnd'
@@ -210,6 +220,8 @@ export interface Numerals {
   halves: string[];
   /** A word that adds ten to the count after it. */
   teenPrefix?: string;
+  /** True when a round count can also precede a multiplier: "ogoji egberun" (forty thousand). */
+  hasLeadingTens?: boolean;
   /** A word for "one" that precedes a multiplier. */
   article?: string;
 }

@@ -1,7 +1,10 @@
 import type { Tag } from '../text/lexicon';
 import type { Message } from '../text/Message';
 import {
+  findPhrases,
+  hasTag,
   hasTagAt,
+  hasTagWithin,
   isCapitalizedAt,
   isNumberAt,
   isUnknownWordAt,
@@ -14,6 +17,7 @@ import {
   PAYMENT_VERBS,
   PRODUCT_NOUNS,
 } from '../text/tagGroups';
+import { isDetailAt } from './isDetailAt';
 
 const MAX_OBJECT_TOKEN_COUNT = 7;
 const PURCHASE_NOUNS: Tag[] = [...PRODUCT_NOUNS, 'bill', 'plan', 'subscription', 'card'];
@@ -54,6 +58,18 @@ function wantsProduct(message: Message, verbIndex: number): boolean {
   );
 }
 
+/** True for "na 2gb I want" and "credit don finish, I need 500", whose product precedes the verb. */
+function wantsEarlierProduct(message: Message, verbIndex: number): boolean {
+  const [product] = findPhrases(message, ...PRODUCT_NOUNS);
+  return (
+    product !== undefined &&
+    product.startIndex < verbIndex &&
+    hasTagAt(message, verbIndex, 'requestFrame') &&
+    !hasTag(message, 'negator', 'prohibitive', 'question', 'money', 'goods') &&
+    listObjectIndexes(message, verbIndex, []).every((index) => isDetailAt(message, index))
+  );
+}
+
 /** True for "give Ada 5k". False for "take 5 minutes". */
 function movesMoneyOrProduct(message: Message, verbIndex: number): boolean {
   return listObjectIndexes(message, verbIndex, DURATION_UNITS).some(
@@ -63,6 +79,11 @@ function movesMoneyOrProduct(message: Message, verbIndex: number): boolean {
   );
 }
 
+/** True for "5k ni ki o fun Ade" (5k is what you should give Ade). */
+function hasFrontedObject(message: Message, verbIndex: number): boolean {
+  return hasTagWithin(message, { startIndex: verbIndex - 3, endIndex: verbIndex }, 'focusFrame');
+}
+
 /** A common verb, such as "buy", "need" or "give", is a payment verb only with a suitable object. */
 export function isPaymentVerbAt(message: Message, index: number): boolean {
   if (hasTagAt(message, index, 'buy', 'recharge', 'transfer')) {
@@ -70,7 +91,9 @@ export function isPaymentVerbAt(message: Message, index: number): boolean {
   }
   return (
     hasTagAt(message, index, ...PAYMENT_VERBS, 'billHelp') ||
-    (hasTagAt(message, index, 'want') && wantsProduct(message, index)) ||
-    (hasTagAt(message, index, 'move') && movesMoneyOrProduct(message, index))
+    (hasTagAt(message, index, 'want') &&
+      (wantsProduct(message, index) || wantsEarlierProduct(message, index))) ||
+    (hasTagAt(message, index, 'move') &&
+      (movesMoneyOrProduct(message, index) || hasFrontedObject(message, index)))
   );
 }

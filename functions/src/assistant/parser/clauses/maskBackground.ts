@@ -72,7 +72,7 @@ function listPurposeIndexes(message: Message, request: Span): number[] {
     indexes.find(
       (index) =>
         hasTagAt(message, index, 'payBill') ||
-        (index > objectIndex && hasTagAt(message, index, 'for', 'purpose')),
+        (index > objectIndex && hasTagAt(message, index, 'for', 'purpose', 'subordinator')),
     ) ?? request.endIndex;
   return listIndexes({ startIndex, endIndex: request.endIndex });
 }

@@ -1,7 +1,14 @@
 import { MAX_AMOUNT_KOBO, parseNairaAmount } from '@aljihu/contracts';
+import { distance } from 'fastest-levenshtein';
 import { getLexicon, type Tag } from '../text/lexicon';
 import type { Message, Span } from '../text/Message';
-import { getTextAt, hasTag, hasTagAt } from '../text/phraseQueries';
+import {
+  getTextAt,
+  hasTag,
+  hasTagAt,
+  isCapitalizedAt,
+  isUnknownWordAt,
+} from '../text/phraseQueries';
 import { DURATION_UNITS } from '../text/tagGroups';
 import { readNumber } from './readNumber';
 
@@ -19,6 +26,8 @@ export interface Amount {
 const KOBO_PER_NAIRA = 100;
 // A smaller number with no currency is usually a count: "2 days", "last 5", "flat 12".
 const MIN_UNMARKED_KOBO = 50 * KOBO_PER_NAIRA;
+// A shorter number word, such as "ise" or "kan", resembles too many other words.
+const MIN_MATCHED_TERM_LENGTH = 4;
 const SUFFIXES = ['k', 'm', 'thousand', 'million'];
 const COUNTED_NOUNS: Tag[] = [...DURATION_UNITS, 'points', 'history'];
 
@@ -96,13 +105,41 @@ function hasUnreadNumberWords(message: Message, mention: AmountMention): boolean
   );
 }
 
+/** True for "dubu ashirin da biyr", whose last term is a misspelled or unlisted number word. */
+function hasUnreadTerm(message: Message, { endIndex }: Span): boolean {
+  const { numberWords, numeralGrammars } = getLexicon();
+  const linkWords = numeralGrammars.flatMap(({ connectors, particles }) => [
+    ...connectors,
+    ...particles,
+  ]);
+  if (
+    !linkWords.includes(getTextAt(message, endIndex)) ||
+    !isUnknownWordAt(message, endIndex + 1) ||
+    isCapitalizedAt(message, endIndex + 1)
+  ) {
+    return false;
+  }
+  const word = getTextAt(message, endIndex + 1);
+  return [...numberWords, ...numeralGrammars.flatMap(({ halves }) => halves)].some(
+    (term) =>
+      term.length >= MIN_MATCHED_TERM_LENGTH &&
+      (word.startsWith(term) || distance(word, term) === 1),
+  );
+}
+
 /** True for "5-10k" and "2 or 3k", whose first number is too small to count as an amount. */
 function endsRange(message: Message, { startIndex }: Span): boolean {
   const hasConnector = /^(or|to|abi|ko|tabi)$/.test(getTextAt(message, startIndex - 1));
   return message.tokens[startIndex - (hasConnector ? 2 : 1)]?.kind === 'number';
 }
 
-const AMBIGUITY_CHECKS = [hasSignOrLeadingPoint, hasAttachedText, hasUnreadNumberWords, endsRange];
+const AMBIGUITY_CHECKS = [
+  hasSignOrLeadingPoint,
+  hasAttachedText,
+  hasUnreadNumberWords,
+  hasUnreadTerm,
+  endsRange,
+];
 
 function isAmountMention(
   message: Message,

@@ -36,7 +36,7 @@ const VERBS: Tag[] = [
 ];
 const OWNED_NOUNS: Tag[] = ['phone', 'account', 'power', 'cable', 'cableBiller'];
 
-function isLikelyName(message: Message, index: number): boolean {
+export function isLikelyName(message: Message, index: number): boolean {
   return hasTagAt(message, index, 'person') || isCapitalizedAt(message, index);
 }
 
@@ -63,7 +63,7 @@ function listNameSpans(message: Message): Span[] {
 
 function getMarker(message: Message, { startIndex, endIndex }: Span): NameMarker {
   // "to my mum", "zigara m Ada", "zuwa asusun Musa".
-  const hasFiller = hasTagAt(message, startIndex - 1, 'determiner', 'account', 'phone');
+  const hasFiller = hasTagAt(message, startIndex - 1, 'determiner', 'account', 'bank', 'phone');
   const markerIndex = startIndex - (hasFiller ? 2 : 1);
   if (hasTagAt(message, markerIndex, 'as')) {
     return 'as';
@@ -75,13 +75,19 @@ function getMarker(message: Message, { startIndex, endIndex }: Span): NameMarker
   ) {
     return 'to';
   }
-  if (hasTagAt(message, markerIndex, ...VERBS)) {
+  // "Get Ada 1gb", "Ade ni mo fe fun", "na Efe I wan pay".
+  const isObject =
+    hasTagAt(message, markerIndex, 'want') ||
+    hasTagAt(message, endIndex, 'focusFrame') ||
+    (hasTagAt(message, markerIndex, 'copula') && hasTagAt(message, endIndex, 'requestFrame'));
+  if (hasTagAt(message, markerIndex, ...VERBS) || (isObject && isLikelyName(message, startIndex))) {
     return 'verb';
   }
   if (
     getTextAt(message, endIndex) === 's' ||
     hasTagAt(message, endIndex, ...OWNED_NOUNS) ||
-    hasTagAt(message, startIndex - 1, 'phone', 'account')
+    hasTagAt(message, startIndex - 1, 'phone', 'account') ||
+    (hasTagAt(message, startIndex - 1, 'bank') && isLikelyName(message, startIndex))
   ) {
     return 'possessive';
   }
@@ -125,8 +131,16 @@ function listLabelSpans(message: Message): Span[] {
     .filter(({ startIndex, endIndex }) => startIndex < endIndex);
 }
 
+/** True for a capitalized name that a verb or preposition introduces. */
+function isCertainName(message: Message, { startIndex, marker }: Name): boolean {
+  return (
+    marker === 'as' || (['to', 'verb'].includes(marker) && isCapitalizedAt(message, startIndex))
+  );
+}
+
 function compareNames(message: Message, first: Name, second: Name): number {
   return (
+    Number(isCertainName(message, second)) - Number(isCertainName(message, first)) ||
     MARKERS.indexOf(first.marker) - MARKERS.indexOf(second.marker) ||
     Number(isLikelyName(message, second.startIndex)) -
       Number(isLikelyName(message, first.startIndex))

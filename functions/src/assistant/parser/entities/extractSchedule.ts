@@ -123,7 +123,7 @@ function hasRecurrence(message: Message): boolean {
   // In "monthly data plan" and "2gb weekly" the interval describes the product.
   const hasInterval = findPhrases(message, 'daily', 'weekly', 'monthly', 'otherInterval').some(
     ({ startIndex, endIndex }) =>
-      endIndex > startIndex + 1 ||
+      !hasTagAt(message, startIndex, 'intervalAdjective') ||
       hasTag(message, 'remind') ||
       !(
         hasTagAt(

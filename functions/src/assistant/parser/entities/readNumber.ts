@@ -1,6 +1,6 @@
 import { getLexicon, type NumeralGrammar } from '../text/lexicon';
 import type { Message } from '../text/Message';
-import { getTextAt } from '../text/phraseQueries';
+import { getTextAt, hasTagAt } from '../text/phraseQueries';
 
 export interface NumberReading {
   value: number;
@@ -72,9 +72,25 @@ function readMultiplierLastTerm(cursor: Cursor): NumberReading | undefined {
   return readCount(cursor);
 }
 
+/** Reads "ogoji egberun" (forty thousand) and "ogorun un egberun" (hundred thousand). */
+function readLeadingTensTerm(cursor: Cursor): NumberReading | undefined {
+  const { message, grammar, index, limit } = cursor;
+  const word = getTextAt(message, index);
+  const count = grammar.counts.get(word) ?? grammar.multipliers.get(word) ?? 0;
+  if (!grammar.hasLeadingTens || count < 20 || count >= 1000) {
+    return undefined;
+  }
+  const multiplierIndex = skipParticles(cursor, index + 1);
+  const multiplier = grammar.multipliers.get(getTextAt(message, multiplierIndex)) ?? 0;
+  const isSeparateAmount = hasTagAt(message, multiplierIndex - 1, 'naira');
+  return multiplier >= 1000 && multiplier < limit && !isSeparateAmount
+    ? { value: count * multiplier, endIndex: multiplierIndex + 1 }
+    : undefined;
+}
+
 function readTerm(cursor: Cursor): NumberReading | undefined {
   return cursor.grammar.isMultiplierFirst
-    ? readMultiplierFirstTerm(cursor)
+    ? (readLeadingTensTerm(cursor) ?? readMultiplierFirstTerm(cursor))
     : readMultiplierLastTerm(cursor);
 }
 

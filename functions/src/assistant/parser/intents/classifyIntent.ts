@@ -17,7 +17,7 @@ export type Intent =
   | 'save_memory'
   | 'unknown';
 
-type Rule = (message: Message, entities: Entities) => boolean;
+type Rule = (message: Message, entities: Entities, hasRequestClause: boolean) => boolean;
 
 /** The first rule that matches decides, so each rule assumes that those above it did not. */
 const RULES: [Intent, Rule][] = [
@@ -42,7 +42,8 @@ export function classifyIntent(
   entities: Entities,
   hasRequestClause: boolean,
 ): Intent {
-  const [intent] = RULES.find(([, matchesRule]) => matchesRule(message, entities)) ?? [];
+  const [intent] =
+    RULES.find(([, matchesRule]) => matchesRule(message, entities, hasRequestClause)) ?? [];
   if (intent !== undefined) {
     return intent;
   }

@@ -1,7 +1,7 @@
 import { ASSISTANT_PAYMENT_TYPES, type AssistantPaymentType } from '@aljihu/contracts';
 import type { Entities } from '../entities/extractEntities';
 import type { Message } from '../text/Message';
-import { hasSequence, hasTag } from '../text/phraseQueries';
+import { hasSequence, hasTag, hasTagAt } from '../text/phraseQueries';
 import { MONEY_NOUNS } from '../text/tagGroups';
 import { findImpliedProduct, findNamedProduct } from './findProduct';
 import {
@@ -10,6 +10,7 @@ import {
   isNameAndAmount,
   isProductOnlyPurpose,
   movesMoney,
+  statesPurpose,
 } from './sentencePatterns';
 
 /** `bill` is a bill whose kind is unstated or unsupported. */
@@ -39,7 +40,8 @@ function requestsTransfer(message: Message, entities: Entities): boolean {
     return (
       hasAccount ||
       hasTag(message, 'account') ||
-      (hasRecipient(entities) && isFullyRecognized(message, entities))
+      (hasRecipient(entities) &&
+        (statesPurpose(message, entities) || isFullyRecognized(message, entities)))
     );
   }
   if (isNameAndAmount(message, entities)) {
@@ -50,10 +52,15 @@ function requestsTransfer(message: Message, entities: Entities): boolean {
 }
 
 function requestsBill(message: Message, entities: Entities): boolean {
+  // In "I owe Ada a debt of 5k" the debt is to a person.
+  if (entities.name && hasTagAt(message, entities.name.startIndex - 1, 'owe')) {
+    return false;
+  }
   if (hasTag(message, 'bill')) {
     return (
       hasTag(message, 'pay', 'payBill', 'billHelp', 'subscription') ||
-      hasSequence(message, ['move'], ['debt'], 7)
+      hasSequence(message, ['move'], ['debt'], 7) ||
+      (entities.hasAmount && !entities.name && !hasTag(message, 'send', 'transfer', 'move'))
     );
   }
   const hasDestination =

@@ -75,6 +75,7 @@ export function asksAboutBalance(message: Message, entities: Entities): boolean 
 export function asksAboutPoints(message: Message): boolean {
   return (
     hasTag(message, 'points') &&
+    !hasTag(message, 'sport') &&
     !(hasTag(message, 'ownPhone') && hasTag(message, ...PAYMENT_VERBS, ...PRODUCT_NOUNS, 'move'))
   );
 }

@@ -8,10 +8,18 @@ import {
   hasTagAt,
   isBoundaryAt,
 } from '../text/phraseQueries';
-import { PAYMENT_VERBS } from '../text/tagGroups';
+import { PAYMENT_VERBS, PRODUCT_NOUNS } from '../text/tagGroups';
 import { isQuestion } from './detectQuestion';
 
 export function requestsReminder(message: Message, { schedule }: Entities): boolean {
+  const isForLater = schedule.isRecurring || hasTag(message, 'tomorrow', 'dayAfterTomorrow');
+  if (
+    isForLater &&
+    hasSequence(message, ['tellMe'], [...PAYMENT_VERBS, ...PRODUCT_NOUNS], 6) &&
+    !isQuestion(message)
+  ) {
+    return true;
+  }
   // "Remind me how much I spent" is a question.
   const asksToRecall =
     hasSequence(message, ['remind'], ['howMuch', 'balance', 'history', 'remainder'], 2) ||
@@ -22,7 +30,8 @@ export function requestsReminder(message: Message, { schedule }: Entities): bool
 
 export function requestsMemory(
   message: Message,
-  { identifiers, hasAmount, name }: Entities,
+  { identifiers, hasAmount, name, schedule }: Entities,
+  hasRequestClause: boolean,
 ): boolean {
   const hasPaymentVerb = hasTag(message, ...PAYMENT_VERBS);
   if (hasTag(message, 'noteThat')) {
@@ -49,9 +58,12 @@ export function requestsMemory(
   if (hasTag(message, 'save')) {
     return !(hasPaymentVerb && hasAmount);
   }
-  const isStatement = (hasTag(message, 'copula') || name?.marker === 'as') && !isQuestion(message);
+  const isStatement =
+    ((hasTag(message, 'copula') && !hasRequestClause) || name?.marker === 'as') &&
+    !isQuestion(message);
   return (
     isStatement &&
+    !schedule.isRecurring &&
     !hasAmount &&
     !hasPaymentVerb &&
     !hasTag(message, 'want', 'data', 'airtime', 'gigabytes', 'megabytes')

@@ -3,7 +3,7 @@ import type { Entities } from '../entities/extractEntities';
 import type { Message } from '../text/Message';
 import { countUnknownWords, hasSequence, hasTag } from '../text/phraseQueries';
 import { MONEY_NOUNS, PAYMENT_VERBS, PRODUCT_NOUNS } from '../text/tagGroups';
-import { asksForInformation } from './detectQuestion';
+import { asksForInformation, isQuestion } from './detectQuestion';
 
 const PAST_PERIODS = SPENDING_PERIODS.filter((period) => period !== 'today');
 
@@ -26,7 +26,12 @@ function asksAboutPastPayment(message: Message, entities: Entities): boolean {
   const asksForStatus =
     hasTag(message, 'status') &&
     (asksForInformation(message) || !hasTag(message, 'send', 'pay', 'buy'));
-  return isOnTopic && (asksForStatus || hasTag(message, 'pastQuestion'));
+  // Hausa's "ka tura" is both "send" and "you sent", so only the time marks the tense.
+  const asksAboutYesterday =
+    hasTag(message, 'yesterday') &&
+    isQuestion(message) &&
+    !hasTag(message, 'requestFrame', 'please', 'price', 'foreignCurrency', 'possession');
+  return isOnTopic && (asksForStatus || asksAboutYesterday || hasTag(message, 'pastQuestion'));
 }
 
 function asksForToken(message: Message, { hasAmount, identifiers }: Entities): boolean {

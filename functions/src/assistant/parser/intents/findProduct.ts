@@ -1,14 +1,42 @@
 import { parsePhoneNumber, type AssistantPaymentType } from '@aljihu/contracts';
 import type { Entities } from '../entities/extractEntities';
-import type { Message } from '../text/Message';
-import { findPhrases, hasSequence, hasTag, hasTagAt } from '../text/phraseQueries';
+import type { Tag } from '../text/lexicon';
+import type { Message, Span } from '../text/Message';
+import {
+  findPhrases,
+  hasSequence,
+  hasTag,
+  hasTagAt,
+  isNameWordAt,
+  isNumberAt,
+} from '../text/phraseQueries';
 import { PAYMENT_VERBS } from '../text/tagGroups';
 
 type Product = Exclude<AssistantPaymentType, 'transfer'>;
 
+const PRODUCTS_BY_TAG = new Map<Tag, Product>([
+  ['airtime', 'airtime'],
+  ['data', 'data'],
+  ['megabytes', 'data'],
+  ['cable', 'cable'],
+  ['power', 'power'],
+  ['token', 'power'],
+]);
+
 /** A ten-digit number is an account number, even when it could be a phone number without its 0. */
 export function isPhoneIdentifier(digits: string): boolean {
   return digits.length > 10 && parsePhoneNumber(digits).ok;
+}
+
+/** True for the "credit" of "please credit Ada 5k". */
+function isUsedAsVerb(message: Message, { startIndex, endIndex }: Span): boolean {
+  return (
+    findPhrases(message, ...PAYMENT_VERBS, 'move', 'want')[0]?.startIndex === startIndex &&
+    hasTagAt(message, startIndex, 'move') &&
+    !isNumberAt(message, startIndex - 1) &&
+    isNameWordAt(message, hasTagAt(message, endIndex, 'determiner') ? endIndex + 1 : endIndex) &&
+    !hasTag(message, 'phone')
+  );
 }
 
 /** Returns the product that the message names outright. */
@@ -26,13 +54,14 @@ export function findNamedProduct(
     return 'data';
   }
   // In "airtime, not data" and "from credit" the noun is not what the user buys.
-  const nouns = findPhrases(message, 'airtime', 'data', 'cable', 'power', 'token').filter(
-    ({ startIndex }) => !hasTagAt(message, startIndex - 1, 'negator', 'source'),
+  const nouns = findPhrases(message, ...PRODUCTS_BY_TAG.keys()).filter(
+    (noun) =>
+      !hasTagAt(message, noun.startIndex - 1, 'negator', 'source') && !isUsedAsVerb(message, noun),
   );
   // In "my data is finished, buy airtime" the product after the verb is the requested one.
   const verbIndex = findPhrases(message, ...PAYMENT_VERBS)[0]?.startIndex ?? 0;
   const noun = nouns.find(({ startIndex }) => startIndex >= verbIndex) ?? nouns[0];
-  return noun && (noun.tag === 'token' ? 'power' : (noun.tag as Product));
+  return noun && PRODUCTS_BY_TAG.get(noun.tag);
 }
 
 /** Returns the product of "load 500", "sub my line", "buy 200 card" or "MTN 200 0803...". */

@@ -67,11 +67,12 @@ export function isTerseRequest(message: Message, entities: Entities): boolean {
     (index) =>
       !isDetailAt(message, index) &&
       !nameIndexes.includes(index) &&
-      !(hasNumber && hasTagAt(message, index, 'depleted')),
+      !hasTagAt(message, index, 'depleted'),
   );
   return (
     otherIndexes.length <= (hasAmount && identifiers.length > 0 ? MAX_NOTE_WORD_COUNT : 0) &&
     !otherIndexes.some((index) => hasTagAt(message, index, ...SENTENCE_TAGS)) &&
+    (hasNumber || !hasTag(message, 'depleted')) &&
     !hasTag(message, 'nonFiniteVerb') &&
     !hasVerbWithSubject(message) &&
     !hasSequence(message, ['thanks'], ['for', 'to'], 2) &&

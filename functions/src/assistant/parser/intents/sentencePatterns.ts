@@ -1,8 +1,10 @@
 import type { Entities } from '../entities/extractEntities';
+import { isLikelyName } from '../entities/extractName';
 import type { Message } from '../text/Message';
 import {
   countUnknownWords,
   findPhrases,
+  hasSequence,
   hasTagAt,
   hasTagWithin,
   listFollowingIndexes,
@@ -22,6 +24,17 @@ export function isFullyRecognized(message: Message, { name, identifiers }: Entit
   return countUnknownWords(message) <= (isNameCertain ? name.endIndex - name.startIndex : 0);
 }
 
+/** True for "give Ada 5k for her handout", whose purpose can be in any words. */
+export function statesPurpose(message: Message, { name, amount }: Entities): boolean {
+  return (
+    name !== undefined &&
+    isLikelyName(message, name.startIndex) &&
+    amount.mentions.some(({ endIndex }) =>
+      hasTagAt(message, endIndex, 'for', 'purpose', 'naira', 'money'),
+    )
+  );
+}
+
 /** True for a message such as "Ada 5k", which has nothing else. */
 export function isNameAndAmount({ tokens, phrases }: Message, { name, amount }: Entities): boolean {
   const [mention] = amount.mentions;
@@ -35,7 +48,10 @@ export function isNameAndAmount({ tokens, phrases }: Message, { name, amount }: 
 }
 
 /** Tells whether a common verb, such as "put" or "give", has money as its object. */
-export function movesMoney(message: Message, { amount }: Entities): boolean {
+export function movesMoney(message: Message, { amount, hasAmount }: Entities): boolean {
+  if (hasAmount && hasSequence(message, ['focusFrame'], ['move'], 3)) {
+    return true;
+  }
   const amountIndexes = new Set(amount.mentions.map(({ startIndex }) => startIndex));
   return findPhrases(message, 'move').some((verb) =>
     listFollowingIndexes(message, verb, 5).some(

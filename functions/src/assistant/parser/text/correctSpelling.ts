@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { getLexicon } from './lexicon';
+import { collapseRepeatedVowels, getLexicon } from './lexicon';
 import type { Token } from './tokenizeText';
 
 // One changed letter turns a shorter keyword into a name or another word: "meter" and "Peter".
@@ -37,25 +37,23 @@ function isMisspelling(word: string, keyword: string): boolean {
   );
 }
 
-/** Yoruba and Hausa spellings of one number differ in doubled letters: "meedogun", "meeedogun". */
-function isLengthVariant(word: string, numberWord: string): boolean {
-  return (
-    word[0] === numberWord[0] &&
-    numberWord.length >= MIN_LENGTH_FOR_OMISSION &&
-    collapseRepeatedLetters(word) === collapseRepeatedLetters(numberWord)
-  );
+/** Hausa, Igbo and Yoruba spellings of one word differ in doubled vowels: "yuniti", "yuniiti". */
+function findLengthVariant(word: string): string | undefined {
+  return word.length >= MIN_LENGTH_FOR_OMISSION
+    ? getLexicon().wordsByShortSpelling.get(collapseRepeatedVowels(word))
+    : undefined;
 }
 
 /** Replaces a word that is in no vocabulary with the words that it inflects or misspells. */
 export function correctSpelling(token: Token): Token[] {
-  const { knownWords, inflections, keywords, numberWords } = getLexicon();
+  const { knownWords, inflections, keywords } = getLexicon();
   if (token.kind !== 'word' || knownWords.has(token.text)) {
     return [token];
   }
   const inflection = inflections.find(([pattern]) => pattern.test(token.text));
   const correction = inflection
     ? token.text.replace(...inflection)
-    : (keywords.find((keyword) => isMisspelling(token.text, keyword)) ??
-      [...numberWords].find((numberWord) => isLengthVariant(token.text, numberWord)));
+    : (findLengthVariant(token.text) ??
+      keywords.find((keyword) => isMisspelling(token.text, keyword)));
   return (correction ?? token.text).split(' ').map((text) => ({ ...token, text }));
 }

@@ -35,6 +35,8 @@ interface Lexicon {
   numeralGrammars: NumeralGrammar[];
   numberWords: Set<string>;
   knownWords: Set<string>;
+  /** Each known word, by its spelling without doubled vowels. */
+  wordsByShortSpelling: Map<string, string>;
   inflections: [RegExp, string][];
   keywords: string[];
 }
@@ -44,6 +46,10 @@ const VOCABULARIES = [english, pidgin, hausa, igbo, yoruba];
 
 function splitWords(text: string): string[] {
   return text.match(/\S+/g) ?? [];
+}
+
+export function collapseRepeatedVowels(word: string): string {
+  return word.replace(/([aeiou])\1+/g, '$1');
 }
 
 function expandOptionalWords(phrase: string): string[][][] {
@@ -117,6 +123,9 @@ function buildLexicon(): Lexicon {
     ...counts.keys(),
     ...multipliers.keys(),
   ]);
+  const knownWords = [
+    ...new Set([...patterns.flatMap(({ wordChoices }) => wordChoices.flat()), ...numberWords]),
+  ];
   const keywordLists = [
     ...VOCABULARIES.map(({ keywords }) => keywords),
     BANK_KEYWORDS,
@@ -126,10 +135,8 @@ function buildLexicon(): Lexicon {
     patternsByFirstWord,
     numeralGrammars,
     numberWords: new Set(numberWords),
-    knownWords: new Set([
-      ...patterns.flatMap(({ wordChoices }) => wordChoices.flat()),
-      ...numberWords,
-    ]),
+    knownWords: new Set(knownWords),
+    wordsByShortSpelling: new Map(knownWords.map((word) => [collapseRepeatedVowels(word), word])),
     inflections: VOCABULARIES.flatMap(({ inflections }) => inflections ?? []),
     keywords: splitWords(keywordLists.join(' ')),
   };

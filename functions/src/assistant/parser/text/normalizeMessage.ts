@@ -1,6 +1,13 @@
 import { correctSpelling } from './correctSpelling';
 import type { Message } from './Message';
-import { getTextAt, hasTag, hasTagAt, isCapitalizedAt, isNumberAt } from './phraseQueries';
+import {
+  getTextAt,
+  hasTag,
+  hasTagAt,
+  isCapitalizedAt,
+  isNumberAt,
+  isUnknownWordAt,
+} from './phraseQueries';
 import { tagTokens } from './tagTokens';
 import { tokenizeText } from './tokenizeText';
 
@@ -15,10 +22,16 @@ function isUsedAsName(message: Message, index: number): boolean {
   const isCapitalized = isCapitalizedAt(message, index);
   const isVerb = hasTagAt(message, index, 'predicate', 'report');
   const isDay = hasTagAt(message, index, 'weekday', 'month', 'today', 'tomorrow');
+  const followsGivenName =
+    isUnknownWordAt(message, index - 1) && hasTagAt(message, index - 2, 'to');
   return (
     getTextAt(message, index + 1) === 's' ||
     (hasTagAt(message, index - 1, 'to') && !hasTagAt(message, index - 2, 'weekday', 'want')) ||
     (!isDay && !isVerb && hasTagAt(message, index - 1, 'person')) ||
+    (!isDay && !isVerb && isCapitalized && followsGivenName) ||
+    (isCapitalized &&
+      hasTagAt(message, index - 1, 'title') &&
+      isCapitalizedAt(message, index - 1)) ||
     (isCapitalized && hasTagAt(message, index - 1, 'send', 'transfer', 'move')) ||
     (isCapitalized && hasTagAt(message, index - 1, 'pay') && isNumberAt(message, index + 1)) ||
     (isCapitalized &&

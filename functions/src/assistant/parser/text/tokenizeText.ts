@@ -24,6 +24,9 @@ const TOKEN_PATTERN = new RegExp(
   'giu',
 );
 
+// A code such as *323# marks a pasted message, as the asterisks of a masked account number do.
+const USSD_CODE_PATTERN = /\*\d[\d*]{0,30}#/g;
+
 function createToken(match: RegExpExecArray, separator: string): Token {
   const [typedText] = match;
   if (match.groups?.boundary) {
@@ -41,6 +44,7 @@ function cleanMessageText(text: string): string {
   return cleanPastedText(text)
     .replace(/[‘’ʼ`]/g, "'")
     .replace(/=n=/gi, '₦')
+    .replace(USSD_CODE_PATTERN, '**')
     .replace(/(?<!\*)\*(?!\*)/g, ' ')
     .replace(/\b(mr|mrs|dr|prof|engr|acct|acc|no)\.(?=\s)/gi, '$1')
     .replace(/\b([ap])\.m\b\.?/gi, '$1m');
