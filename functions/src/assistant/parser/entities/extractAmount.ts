@@ -107,24 +107,21 @@ function hasUnreadNumberWords(message: Message, mention: AmountMention): boolean
 
 /** True for "dubu ashirin da biyr", whose last term is a misspelled or unlisted number word. */
 function hasUnreadTerm(message: Message, { endIndex }: Span): boolean {
-  const { numberWords, numeralGrammars } = getLexicon();
-  const linkWords = numeralGrammars.flatMap(({ connectors, particles }) => [
-    ...connectors,
-    ...particles,
-  ]);
-  if (
-    !linkWords.includes(getTextAt(message, endIndex)) ||
-    !isUnknownWordAt(message, endIndex + 1) ||
-    isCapitalizedAt(message, endIndex + 1)
-  ) {
+  if (!isUnknownWordAt(message, endIndex + 1) || isCapitalizedAt(message, endIndex + 1)) {
     return false;
   }
   const word = getTextAt(message, endIndex + 1);
-  return [...numberWords, ...numeralGrammars.flatMap(({ halves }) => halves)].some(
-    (term) =>
-      term.length >= MIN_MATCHED_TERM_LENGTH &&
-      (word.startsWith(term) || distance(word, term) === 1),
-  );
+  return getLexicon()
+    .numeralGrammars.filter(({ connectors, particles }) =>
+      [...connectors, ...particles].includes(getTextAt(message, endIndex)),
+    )
+    .flatMap(({ counts, multipliers, halves }) => [
+      ...counts.keys(),
+      ...multipliers.keys(),
+      ...halves,
+    ])
+    .filter((term) => term.length >= MIN_MATCHED_TERM_LENGTH)
+    .some((term) => word.startsWith(term) || distance(word, term) === 1);
 }
 
 /** True for "5-10k" and "2 or 3k", whose first number is too small to count as an amount. */

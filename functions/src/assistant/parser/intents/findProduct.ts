@@ -31,11 +31,11 @@ export function isPhoneIdentifier(digits: string): boolean {
 /** True for the "credit" of "please credit Ada 5k". */
 function isUsedAsVerb(message: Message, { startIndex, endIndex }: Span): boolean {
   return (
-    findPhrases(message, ...PAYMENT_VERBS, 'move', 'want')[0]?.startIndex === startIndex &&
     hasTagAt(message, startIndex, 'move') &&
     !isNumberAt(message, startIndex - 1) &&
     isNameWordAt(message, hasTagAt(message, endIndex, 'determiner') ? endIndex + 1 : endIndex) &&
-    !hasTag(message, 'phone')
+    !hasTag(message, 'phone') &&
+    findPhrases(message, ...PAYMENT_VERBS, 'move', 'want')[0]?.startIndex === startIndex
   );
 }
 
