@@ -84,6 +84,9 @@ export const STATEMENT_KEYS = [
   'confirmOnDraft',
   'greeting',
   'thanks',
+  'reportOnReceipt',
+  'restateRequest',
+  'forgetInHub',
   'unrecognized',
 ] as const;
 

@@ -41,6 +41,7 @@ test.each([
     'my driver has finished the job so send 9k to 0123456789',
     { intent: 'transfer', amountKobo: 900_000, accountNumber: '0123456789' },
   ],
+  ['ha zuru kaadi m', { intent: 'freeze_card' }],
   ['Kemi 3k', { intent: 'transfer', amountKobo: 300_000, recipientName: 'kemi' }],
   [
     'send 2k to my sister for data',

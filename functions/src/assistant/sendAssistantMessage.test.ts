@@ -79,6 +79,8 @@ test.each([
   ['sannu', 'greeting'],
   ['daalụ', 'thanks'],
   ['yes go ahead', 'confirmOnDraft'],
+  ['no make it 3,500', 'restateRequest'],
+  ['forget Landlord', 'forgetInHub'],
   ['who won the match', 'unrecognized'],
 ])('"%s" gets the reply %s', async (text, key) => {
   const { user } = await startAssistantTest();

@@ -34,7 +34,7 @@ async function replyToNewMessage(context: AssistantContext, text: string): Promi
 
   switch (parsedMessage.intent) {
     case 'unknown':
-      return replyToUnknownMessage(text);
+      return replyToUnknownMessage(context, text);
     case 'query_balance':
       return answerBalanceQuery(context);
     case 'query_points':

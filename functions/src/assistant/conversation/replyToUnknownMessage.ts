@@ -1,4 +1,6 @@
 import type { AssistantReply, StatementKey } from '@aljihu/contracts';
+import { answerComplaint } from '../answers/answerComplaint';
+import type { AssistantContext } from '../AssistantContext';
 import { isNegated, isPastedMessage } from '../parser/intents/detectNonRequest';
 import type { Tag } from '../parser/text/lexicon';
 import { normalizeMessage } from '../parser/text/normalizeMessage';
@@ -6,21 +8,29 @@ import { countUnknownWords, hasTag } from '../parser/text/phraseQueries';
 import { PAYMENT_VERBS } from '../parser/text/tagGroups';
 import { createStatement } from './replies';
 
-const SMALL_TALK_KEYS: [Tag, StatementKey][] = [
+const SHORT_MESSAGE_KEYS: [Tag, StatementKey][] = [
+  ['correction', 'restateRequest'],
+  ['forget', 'forgetInHub'],
   ['thanks', 'thanks'],
   ['greeting', 'greeting'],
   ['confirmation', 'confirmOnDraft'],
 ];
 
-export function replyToUnknownMessage(text: string): AssistantReply {
+export async function replyToUnknownMessage(
+  context: AssistantContext,
+  text: string,
+): Promise<AssistantReply> {
   const message = normalizeMessage(text);
   if (isPastedMessage(message)) {
     return createStatement('pastedMessage');
   }
+  if (hasTag(message, 'complaint')) {
+    return answerComplaint(context);
+  }
   if (isNegated(message)) {
     return createStatement('cancelled');
   }
-  const isSmallTalk = countUnknownWords(message) <= 2 && !hasTag(message, ...PAYMENT_VERBS);
-  const [, key] = SMALL_TALK_KEYS.find(([tag]) => isSmallTalk && hasTag(message, tag)) ?? [];
+  const isShortMessage = countUnknownWords(message) <= 2 && !hasTag(message, ...PAYMENT_VERBS);
+  const [, key] = SHORT_MESSAGE_KEYS.find(([tag]) => isShortMessage && hasTag(message, tag)) ?? [];
   return createStatement(key ?? 'unrecognized');
 }

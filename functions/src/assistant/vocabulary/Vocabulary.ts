@@ -106,6 +106,10 @@ type MoodConcept =
   | 'numberHomograph'
   | 'greeting'
   | 'thanks'
+  /** "Debited but not delivered". This and the next two only choose the reply to an unknown intent. */
+  | 'complaint'
+  | 'correction'
+  | 'forget'
   | 'confirmation';
 
 type ClauseConcept =

@@ -114,6 +114,9 @@ export const hausa: Vocabulary = {
       'murna, kyauta, kyautar, kyautarka, karbar, karba, asusunka, asusunku, lashe, tallafi',
     arithmetic: 'rabin, kowanne ^, kowannensu, kashi',
     greeting: 'sannu, barka, ina kwana/wini/yini, salam, assalamu, salamu, alaikum, alaykum',
+    complaint: 'an cire min, bai/basu iso/isa/shigo',
+    correction: 'mayar da shi, canza shi',
+    forget: '^ ka/ki? manta da',
     thanks: 'na gode, nagode, mun gode, godiya',
     confirmation: 'eh, toh, naam, tabbatar',
 

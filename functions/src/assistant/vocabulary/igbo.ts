@@ -16,6 +16,8 @@ const SENDING = 'ziga/nyefe/eziga/ezigara/ezigaara/ezipuru/enyefe/enyefere';
 const BUYING = 'zuta/azu/azuta/azutara/azuru/egote/egotere';
 const FOCUS_FRAMES = 'ka m/anyi choro, ka i ga';
 const ACCOUNT = 'akauntu/akaunt/akant/akaunti/account';
+// Without diacritics, "stole" (zuru) and "buy" (zụrụ) differ only by their subject.
+const STOLE_CARD = 'e/ha/ohi/mmadu zuru/zuuru kaadi';
 
 export const igbo: Vocabulary = {
   concepts: {
@@ -70,7 +72,7 @@ export const igbo: Vocabulary = {
     account: `ulo aku, uloaku, akauntu, akaunt, akant, akaunti, banki, ebe nchekwa ego, oba ego,
       ${ACCOUNT} azumahia/kredit/utu, ${ACCOUNT} ugwo onwa, na nke azumahia`,
     rail: 'akpa ego, obere akpa, akpa m',
-    card: 'kaadi, kadi, kaadi kredit, kredit kaadi',
+    card: `kaadi, kadi, kaadi kredit, kredit kaadi, ${STOLE_CARD}`,
     phone: 'nomba, ekwenti, akara, laini, fon, lain, layin, numba, nombaa',
     ownPhone: `ekwenti/nomba/akara/laini/line/number/phone/fon/ahiri m/mu, onwe m, ekwentim,
       lain/layin/numba/nombaa/sim m/mu`,
@@ -142,12 +144,15 @@ export const igbo: Vocabulary = {
     depleted: `agwula, agwuola, agwugo, gwuru, gwulu, agwuchala, agafela, agafeela, agwu la,
       na agwu, ha ebipula/ebipuola/akwusila`,
     loss: `efuola, furu, efu, tufuru, atufuola, zuru ohi, ezuola, ezuru, ohi, fuola, zuuru, zuulu,
-      onye ohi zuru/wee, ahughi m, ahughizi m, ahuro m`,
+      onye ohi zuru/wee, ahughi m, ahughizi m, ahuro m, ${STOLE_CARD}`,
     pasted: 'i meriela/meriri/ritala, ezigbo onye ahia, ekele diri gi i, wayo, aghugho, ojoro',
     pastedHint: `onyinye gi, ihe nrite, iji nweta/nata, ${ACCOUNT} gi`,
     arithmetic: 'okara',
     numberHomograph: 'ego one, otu m/esi/e/a/ahu/mgbe/onye, kedu otu, isi na',
     greeting: 'ndewo, ndeewo, nnoo, kedu ka i mere/di, ututu oma, ^ kedu ^',
+    complaint: 'o/ego rughi/ruteghi/erughi/eruteghi/banyeghi, natabeghi, anataghi',
+    correction: 'gbanwee ya',
+    forget: '^ biko? chefuo',
     thanks: 'daalu, dalu, imeela, imela',
     confirmation: 'ee, eeh, o di mma',
 

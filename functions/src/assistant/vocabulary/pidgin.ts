@@ -55,6 +55,7 @@ export const pidgin: Vocabulary = {
       don carry/take/collect my, don swallow, don obtain/pick my, person/somebody/dem dey use my`,
     pasted: 'you don win, yahoo boy/boys, na/be 419',
     greeting: 'how far, how you dey, how body, wetin dey ^',
+    complaint: 'debit me, no/never enter/land/drop/reach ^, money hang, money dey hang',
     thanks: 'you do well, you try, tanks',
     confirmation: 'oya, na so, do am',
 

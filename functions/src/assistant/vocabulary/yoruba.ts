@@ -111,6 +111,9 @@ export const yoruba: Vocabulary = {
     arithmetic: 'idaji, ilaji, enikookan',
     numberHomograph: 'igba wo/die/ti/kan/gbogbo/yii/naa/miiran/akoko, obe/gbogbo igba',
     greeting: 'kaaro, kaasan, kaale, ku aaro/osan/irole/ale, ekaaro, ^ bawo ni? ^, pele',
+    complaint: 'ko ri owo, ko ri i gba',
+    correction: 'so o di',
+    forget: '^ jowo? gbagbe',
     thanks: 'o/e se/seun ^, o/e se gan/pupo, ese, ose gan, mo dupe, modupe',
     confirmation: 'beeni, o daa, oya',
 
@@ -146,7 +149,7 @@ export const yoruba: Vocabulary = {
       inu, bayii, bayi, nisisiyi, nisinyi, kiakia, kia, tete, sare, die, tan, tuntun, un, an, maa,
       tun, rara, gan, sugbon, tabi, nitori, nkan, nnkan, eyi, iyen, nibi, nibe, na, so fun mi?,
       miiran, miran, omiran, ekeji, sibe, sibi, ibe, enikan, eeyan, eniyan, eni, lowo, nigba,
-      mo/won ti/sese? so, ti so, temi, kankan, jare, ^ dotun`,
+      mo/won ti/sese? so, ti so, temi, kankan, jare, ^ dotun, lona`,
     token: 'tokinni',
     toSender: 'si/fun mi ^',
 

@@ -64,6 +64,9 @@ export const PREAMBLE_TAGS: Tag[] = [
 
 /** A phrase with only these tags hides nothing inside it: in "ti kaadi" (lock card), "kaadi" counts. */
 export const TRANSPARENT_TAGS: Tag[] = [
+  'complaint',
+  'correction',
+  'forget',
   'freeze',
   'loss',
   'status',
