@@ -20,6 +20,7 @@ function isRunning(child: ChildProcess): boolean {
 /** The child processes of one command, which stop together. */
 export class ProcessGroup {
   private readonly children: ChildProcess[] = [];
+  private readonly stopCallbacks: (() => Promise<void>)[] = [];
   private readonly onServiceExit: (error: CommandError) => void;
 
   constructor(onServiceExit: (error: CommandError) => void) {
@@ -56,7 +57,13 @@ export class ProcessGroup {
     }
   }
 
+  /** stopAll runs callback before it stops the child processes. */
+  addStopCallback(callback: () => Promise<void>): void {
+    this.stopCallbacks.push(callback);
+  }
+
   async stopAll(): Promise<void> {
+    await Promise.all(this.stopCallbacks.map((callback) => callback()));
     await Promise.all(
       this.children.filter(isRunning).map((child) => {
         child.kill('SIGINT');

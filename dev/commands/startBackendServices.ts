@@ -26,12 +26,14 @@ export async function startBackendServices(
   await assertPortsAvailable({ sandbox: DEV_PORTS.sandbox });
 
   const host = lanAddress ? ALL_INTERFACES_HOST : LOOPBACK_HOST;
-  await startSandbox({
+  const sandbox = await startSandbox({
     port: DEV_PORTS.sandbox,
     host,
     publicUrl: `http://${lanAddress ?? LOOPBACK_HOST}:${DEV_PORTS.sandbox}`,
     webhookUrl: getFunctionUrl('handlePartnerRequest'),
   });
+  // An open sandbox would send its delayed webhooks to emulators that are stopping.
+  processes.addStopCallback(sandbox.close);
   await startEmulators(processes, host);
 
   scheduleJob('pollOverdueTransactions', MINUTE_MS);
