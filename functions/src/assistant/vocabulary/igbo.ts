@@ -1,3 +1,4 @@
+import { IGBO_INFLECTIONS } from './igboInflections';
 import type { Vocabulary } from './Vocabulary';
 
 const SEND = 'ziga/zigara/zigaara/zipu/zipuru/zitere/zite/zie/ziere/tunye/tunyere/sendia/sendiara';
@@ -259,43 +260,6 @@ export const igbo: Vocabulary = {
   },
   // A verb takes a vowel prefix and stacks suffixes. With a or e before it, -la and -na forbid.
   // Anambra speech has -lu for -ra, -re and -ro, and -go for the perfect -la.
-  inflections: [
-    [/^n(akauntu|ekwenti|ulo|onwa|izu|afo|ime|akara|ubochi)$/, 'na $1'],
-    [
-      /^(akauntu|aga|ego|kaadi|ugwo|nomba|mita|enwere|gwa|gosi|nyere|tinyere|zigara|kwuoro)m$/,
-      '$1 m',
-    ],
-    [/^a?cho[lr][ou]m$/, 'achoro m'],
-    [/^(a?)chol[ou]$/, '$1choro'],
-    [/^(e?)(nwe|nye|tinye|zite)l[ui]$/, '$1$2re'],
-    [/^cheta+l[ui]$/, 'chetara'],
-    [/^(a?)(kwu|zu)lu$/, '$1$2ru'],
-    [
-      /^[ae](ziga|zipu|zite|nye|tunye|bufe|kwu|zu|go|tinye|kpochi|gbochi|mechi|cheta)\w*[ln]a$/,
-      'ezigala',
-    ],
-    [/^[ae]?(ziga|zipu|zite|nyefe|kwu|zuta|gote)\w*(ghi|ho)$/, 'achoghi'],
-    [/^[ae](ziga|zipu|nyefe|kwu|zuta|gote)\w*go(ro)?$/, 'akwuola'],
-    [/^(ziga|zipu|nyefe|kwu|zuta|gote)\w*(go|goro|la)$/, 'kwuola'],
-    [/^[eim]?(n?nyef[eu]|bufe|zife|bughari|weghari|transfa)\w*/, 'nyefe'],
-    [/^[ein]?(ziga|zipu|zite|sendi[ae])\w*/, 'ziga'],
-    [/^[aei]?(kpoch|gboch|gbachi|kponwu|gbanyu|mechi|machibi)\w*/, 'kpochie'],
-    [/^[ain]?kwusi\w*/, 'kwusi'],
-    [/^[ai]?kwu(o|nye|zi|cha|ghachi|kwa|kwuo|li|tu|ba|puo|juo)\w*/, 'kwuo'],
-    [/^([ai]?zu(ru)?ta|[ei]?got[ea][rl]|[ei]?gote)\w*/, 'zuta'],
-    [
-      /^(transfer|dash|load|sub|renew|block|lock|check|remind)(i[aeo]|u[ao]|aa)([lr][aeou]|nu)?$/,
-      '$1',
-    ],
-    [/^(recharg|subscrib|settl|freez|sav)e?(i[aeo]|u[ao]|aa)([lr][aeou]|nu)?$/, '$1e'],
-    [/^[ei]?tinye\w*/, 'tinye'],
-    [/^[ei]?wepu\w*/, 'wepu'],
-    [/^me+re(nu|kwa|tu)$/, 'mere'],
-    [/^[eim]?me[fv]u\w*/, 'mefuru'],
-    [/^[am]?fo(du|ro|lo)(ru|lu|la|nu|kwa|zi|ri|go)*$/, 'foduru'],
-    [/^[aei]?(choputa|nyocha|gosi|leta|lele|deputa|gbako|guputa)\w*/, 'gosi'],
-    [/^n?a[ck]+[ao]+[uw]?n+t[ui]\w*|^n?aka+u?nt\w*/, 'akauntu'],
-    [/^n?azum+a+[hf]ia\w*/, 'azumahia'],
-  ],
+  inflections: IGBO_INFLECTIONS,
   keywords: 'akauntu azumahia kpochie gbochie ekwenti puku achoro biko nyefe',
 };
