@@ -7,6 +7,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { LOOPBACK_ENVIRONMENT } from '../environment/loopbackEnvironment';
 import { SANDBOX_SECRET_KEY, SANDBOX_WEBHOOK_SECRET } from '../sandbox/credentials';
+import { retryClosedTransactions } from './retryClosedTransactions';
 
 interface DevServiceOptions {
   projectId: string;
@@ -23,8 +24,10 @@ export function connectDevServices({
   Object.assign(process.env, LOOPBACK_ENVIRONMENT);
   const serviceAccountId = `functions@${projectId}.iam.gserviceaccount.com`;
   const app = initializeApp({ projectId, serviceAccountId }, randomUUID());
+  const firestore = getFirestore(app);
+  retryClosedTransactions(firestore);
   return {
-    database: createDatabase(getFirestore(app)),
+    database: createDatabase(firestore),
     auth: getAuth(app),
     partner: createHttpPartner({
       baseUrl: sandboxUrl,
